@@ -1,0 +1,104 @@
+import { DISH_CHILD_ENTITIES, markDeleted } from '../domain/records'
+import { buildDishEdits } from './dishEdits'
+import { selectDishPage, selectDishSummaries } from './dishSummaries'
+import { getRecord, selectDishChildren } from './recordQueries'
+import { storeLocalEdits } from './recordWrites'
+
+/**
+ * @typedef {object} DishInput
+ * @property {string} id Chosen by the caller, so that saving twice writes one dish.
+ * @property {string} name
+ * @property {string} cookedOn
+ * @property {number} rating
+ * @property {string} notes
+ * @property {string[]} tagNames
+ * @property {string[]} linkUrls
+ * @property {{ id, kind, width, height, durationSec, bytes }[]} media The files of a new item are already in storage.
+ *
+ * @typedef {import('./dishSummaries').DishSummary & { notes, updatedAt, links: object[], media: object[] }} Dish
+ *
+ * @typedef {{ minRating?: number, tagId?: string | null }} JournalFilter
+ */
+
+function getJournalSource({ minRating = 0, tagId = null }) {
+  return tagId === null
+    ? {
+        sql: 'SELECT id, cookedOn, createdAt FROM dishes WHERE deletedAt IS NULL AND rating >= ?',
+        parameters: [minRating],
+      }
+    : {
+        sql: 'SELECT dishId AS id, cookedOn, createdAt FROM dishTagIndex WHERE tagId = ? AND rating >= ?',
+        parameters: [tagId, minRating],
+      }
+}
+
+export class DishRepository {
+  constructor({ database, clock, generateId }) {
+    this.database = database
+    this.clock = clock
+    this.generateId = generateId
+  }
+
+  /**
+   * Creates or updates a dish with its tags, links and media in one transaction, and resolves to its id.
+   * @param {DishInput} input
+   * @param {Dish} [baseDish] The dish as the editor loaded it. Children that were added since then are kept.
+   */
+  saveDish(input, baseDish = null) {
+    return this.database.write(async session => {
+      const options = { baseDish, now: this.clock.now(), generateId: this.generateId }
+      await storeLocalEdits(session, await buildDishEdits(session, input, options))
+      return input.id
+    })
+  }
+
+  deleteDish(dishId) {
+    return this.database.write(async session => {
+      const dish = await getRecord(session, 'dishes', dishId)
+      if (dish?.deletedAt !== null) return
+      const now = this.clock.now()
+      const edits = { dishes: [markDeleted(dish, now)] }
+      for (const entity of DISH_CHILD_ENTITIES) {
+        const children = await selectDishChildren(session, entity, dishId)
+        edits[entity] = children.map(child => markDeleted(child, now))
+      }
+      await storeLocalEdits(session, edits)
+    })
+  }
+
+  /** @returns {Promise<Dish | null>} `null` if the dish is unknown or deleted. */
+  getDish(dishId) {
+    return this.database.read(async session => {
+      const [dish] = await selectDishSummaries(session, '?', [dishId], ['notes', 'updatedAt'])
+      if (!dish) return null
+      return {
+        ...dish,
+        links: await selectDishChildren(session, 'dishLinks', dishId),
+        media: await selectDishChildren(session, 'media', dishId),
+      }
+    })
+  }
+
+  /**
+   * @param {JournalFilter} filter
+   * @param {import('./dishSummaries').PageRequest} pageRequest
+   */
+  listDishes(filter, pageRequest) {
+    return this.database.read(session => selectDishPage(session, getJournalSource(filter), pageRequest))
+  }
+
+  /** Resolves to an object that maps each YYYY-MM of `months` to its number of dishes that pass `filter`. */
+  async countDishesByMonth(filter, months) {
+    const source = getJournalSource(filter)
+    const rows = await this.database.read(session =>
+      session.selectRows(
+        `SELECT months.value AS month,
+           (SELECT count(*) FROM (${source.sql})
+            WHERE cookedOn BETWEEN months.value || '-01' AND months.value || '-31') AS dishCount
+         FROM json_each(?) AS months`,
+        [...source.parameters, JSON.stringify(months)],
+      ),
+    )
+    return Object.fromEntries(rows.map(row => [row.month, row.dishCount]))
+  }
+}

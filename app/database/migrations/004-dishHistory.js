@@ -1,0 +1,3 @@
+export const CREATE_DISH_HISTORY_INDEXES = `
+  CREATE INDEX dishesByFoldedName ON dishes (foldedName, cookedOn, createdAt, id) WHERE deletedAt IS NULL;
+`

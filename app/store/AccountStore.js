@@ -1,0 +1,5 @@
+export class AccountStore {
+  start() {}
+
+  stop() {}
+}

@@ -1,0 +1,5 @@
+export class EditorStore {
+  start() {}
+
+  stop() {}
+}

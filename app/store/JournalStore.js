@@ -1,0 +1,5 @@
+export class JournalStore {
+  start() {}
+
+  stop() {}
+}

@@ -1,0 +1,5 @@
+export class ReminderStore {
+  start() {}
+
+  stop() {}
+}

@@ -1,0 +1,5 @@
+export class SearchStore {
+  start() {}
+
+  stop() {}
+}

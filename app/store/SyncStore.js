@@ -1,0 +1,9 @@
+export class SyncStore {
+  start() {}
+
+  stop() {}
+
+  async downloadMediaFile() {
+    return null
+  }
+}

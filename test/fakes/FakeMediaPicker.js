@@ -1,0 +1,5 @@
+export class FakeMediaPicker {
+  async getPendingAssets() {
+    return []
+  }
+}
