@@ -1,0 +1,31 @@
+import { createTestDevice } from './testDevice'
+
+export const DEFAULT_EMAIL = 'cook@example.com'
+
+/** Resolves to a fresh install that is connected to `backend`, a `FakeBackend`, and signed out. */
+export function createSignedOutDevice(backend, options) {
+  return createTestDevice({ ...options, createCloud: backend.createCloud })
+}
+
+/** Signs in with the mailed code, answers the merge choice if it is offered, and waits for the first sync. */
+export async function signInDevice(device, backend, { email = DEFAULT_EMAIL, shouldMerge = true } = {}) {
+  const { accountStore, syncStore } = device
+  await accountStore.requestSignInCode(email)
+  await accountStore.signInWithCode(email, backend.getLastSignInCode(email))
+  if (accountStore.isMergeChoicePending) await accountStore.resolveMergeChoice({ shouldMerge })
+  await syncStore.syncNow()
+}
+
+/** Resolves to a fresh install that has signed in to `backend` and synced. */
+export async function createSignedInDevice(backend, email = DEFAULT_EMAIL, options = {}) {
+  const device = await createSignedOutDevice(backend, options)
+  await signInDevice(device, backend, { email })
+  return device
+}
+
+/** Syncs `devices` one after another, and throws if a sync fails. */
+export async function syncDevices(...devices) {
+  for (const { syncStore } of devices) {
+    if (!(await syncStore.syncNow())) throw new Error('syncNow resolved to false', { cause: syncStore.lastError })
+  }
+}
