@@ -1,0 +1,32 @@
+import { openDatabaseAsync } from 'expo-sqlite'
+
+import { systemServices } from '../app/platform/systemServices'
+import { BannerNotifier } from './standIns/BannerNotifier'
+import { connectivity } from './standIns/connectivity'
+import { documentGateway } from './standIns/documentGateway'
+import { IndexedDbFileStorage } from './standIns/IndexedDbFileStorage'
+import { createMediaPicker } from './standIns/mediaPicker'
+import { mediaProcessor } from './standIns/mediaProcessor'
+import { Pager } from './standIns/Pager'
+import { SystemSettings } from './standIns/SystemSettings'
+
+/** Resolves to the `Services` of the browser preview: the real ones that work in a browser, and stand-ins. */
+export async function createPreviewServices({ arePermissionsDenied }) {
+  const systemSettings = new SystemSettings({ arePermissionsDenied })
+  return {
+    ...systemServices,
+    openSqlConnection: () => openDatabaseAsync('journal.db'),
+    fileStorage: await IndexedDbFileStorage.open(),
+    mediaPicker: createMediaPicker(systemSettings),
+    mediaProcessor,
+    notifier: new BannerNotifier(systemSettings),
+    documentGateway,
+    connectivity,
+    linking: {
+      openUrl: async url => void window.open(url, '_blank', 'noopener'),
+      openSettings: async () => systemSettings.open(),
+    },
+    Pager,
+    cloud: null,
+  }
+}
