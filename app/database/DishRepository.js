@@ -87,18 +87,16 @@ export class DishRepository {
     return this.database.read(session => selectDishPage(session, getJournalSource(filter), pageRequest))
   }
 
-  /** Resolves to an object that maps each YYYY-MM of `months` to its number of dishes that pass `filter`. */
-  async countDishesByMonth(filter, months) {
+  /** Resolves to the number of dishes in a YYYY-MM `month` that pass `filter`. */
+  async countDishesInMonth(filter, month) {
     const source = getJournalSource(filter)
-    const rows = await this.database.read(session =>
-      session.selectRows(
-        `SELECT months.value AS month,
-           (SELECT count(*) FROM (${source.sql})
-            WHERE cookedOn BETWEEN months.value || '-01' AND months.value || '-31') AS dishCount
-         FROM json_each(?) AS months`,
-        [...source.parameters, JSON.stringify(months)],
-      ),
+    const { dishCount } = await this.database.read(session =>
+      session.selectRow(`SELECT count(*) AS dishCount FROM (${source.sql}) WHERE cookedOn BETWEEN ? AND ?`, [
+        ...source.parameters,
+        `${month}-01`,
+        `${month}-31`,
+      ]),
     )
-    return Object.fromEntries(rows.map(row => [row.month, row.dishCount]))
+    return dishCount
   }
 }

@@ -1,3 +1,4 @@
+import { Mutex } from 'async-mutex'
 import { action, makeObservable, observable } from 'mobx'
 
 import { Database } from '../database/Database'
@@ -11,6 +12,7 @@ import { DateStore } from './DateStore'
 import { DishStore } from './DishStore'
 import { EditorStore } from './EditorStore'
 import { JournalStore } from './JournalStore'
+import { MediaFileStore } from './MediaFileStore'
 import { ReminderStore } from './ReminderStore'
 import { SearchStore } from './SearchStore'
 import { SettingsStore } from './SettingsStore'
@@ -23,6 +25,7 @@ export class RootStore {
   /** @type {'loading' | 'ready' | 'failed'} */
   status = 'loading'
   launchError = null
+  #lifecycleMutex = new Mutex()
 
   /** @param {import('../services/deviceServices').Services} services */
   constructor(services) {
@@ -40,6 +43,7 @@ export class RootStore {
     this.dateStore = createMember(DateStore)
     this.syncStore = createMember(SyncStore)
     this.accountStore = createMember(AccountStore)
+    this.mediaFileStore = createMember(MediaFileStore)
     this.tagStore = createMember(TagStore)
     this.dishStore = createMember(DishStore)
     this.journalStore = createMember(JournalStore)
@@ -69,21 +73,31 @@ export class RootStore {
   }
 
   /** Opens the journal. A failure sets `status` to `failed`, after which this can be called again. */
-  async start() {
-    this.setStatus('loading')
-    try {
-      await this.settingsStore.loadSettings()
-      await this.database.open()
-      for (const member of this.#lifecycleMembers) await member.start()
-      this.setStatus('ready')
-    } catch (error) {
-      await this.stop()
-      this.launchError = error
-      this.setStatus('failed')
-    }
+  start() {
+    return this.#lifecycleMutex.runExclusive(async () => {
+      if (this.status === 'ready') return
+      this.setStatus('loading')
+      try {
+        await this.settingsStore.loadSettings()
+        await this.database.open()
+        for (const member of this.#lifecycleMembers) await member.start()
+        this.setStatus('ready')
+      } catch (error) {
+        await this.#stopMembers()
+        this.launchError = error
+        this.setStatus('failed')
+      }
+    })
   }
 
-  async stop() {
+  stop() {
+    return this.#lifecycleMutex.runExclusive(() => {
+      this.setStatus('loading')
+      return this.#stopMembers()
+    })
+  }
+
+  async #stopMembers() {
     for (const member of this.#lifecycleMembers.reverse()) await member.stop()
     await this.database.close()
   }

@@ -1,0 +1,120 @@
+import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet'
+import { NavigationContext, useIsFocused } from '@react-navigation/native'
+import { useContext, useEffect } from 'react'
+import { BackHandler, Keyboard, Platform, Pressable, StyleSheet, View } from 'react-native'
+import { Portal } from 'react-native-paper'
+import Animated, { FadeIn, FadeOut } from 'react-native-reanimated'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+
+import { useKeyboardHeight } from '../../hooks/useKeyboardHeight'
+import { createStylesHook } from '../../hooks/useTheme'
+import { RADIUS, SPACING } from '../../style/tokens'
+import { AppText } from './AppText'
+import { useSheetRegistration } from './SheetHost'
+
+const SLIDE_ANIMATION = { duration: 220 }
+const FADE_IN = FadeIn.duration(150)
+const FADE_OUT = FadeOut.duration(120)
+
+// The library's own handle and background announce themselves in English.
+function SheetHandle() {
+  return <View style={useStyles().handle} />
+}
+
+function SheetBackground({ style }) {
+  return <View style={[style, useStyles().background]} />
+}
+
+function useAndroidBackButton(onPress) {
+  useEffect(() => {
+    if (Platform.OS !== 'android') return
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      onPress?.()
+      return true
+    })
+    return () => subscription.remove()
+  }, [onPress])
+}
+
+function OpenSheet({ title, message, onClose, children }) {
+  const styles = useStyles()
+  const insets = useSafeAreaInsets()
+  const keyboardHeight = useKeyboardHeight()
+  useSheetRegistration()
+  useAndroidBackButton(onClose)
+  useEffect(() => {
+    Keyboard.dismiss()
+  }, [])
+
+  return (
+    <Portal>
+      <Animated.View
+        role='dialog'
+        aria-modal
+        aria-label={title}
+        onAccessibilityEscape={onClose}
+        entering={FADE_IN}
+        exiting={FADE_OUT}
+        style={StyleSheet.absoluteFill}
+      >
+        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={[StyleSheet.absoluteFill, styles.backdrop]} />
+        <BottomSheet
+          accessible={false}
+          accessibilityRole={null}
+          accessibilityLabel={null}
+          topInset={insets.top + SPACING.xl}
+          animationConfigs={SLIDE_ANIMATION}
+          enablePanDownToClose={Boolean(onClose)}
+          handleComponent={SheetHandle}
+          backgroundComponent={SheetBackground}
+          onClose={onClose}
+        >
+          <BottomSheetScrollView keyboardShouldPersistTaps='handled'>
+            <View style={[styles.content, { paddingBottom: Math.max(insets.bottom, keyboardHeight) + SPACING.sm }]}>
+              <View style={styles.heading}>
+                <AppText role='heading' variant='title'>
+                  {title}
+                </AppText>
+                {message ? <AppText color='textMuted'>{message}</AppText> : null}
+              </View>
+              {children}
+            </View>
+          </BottomSheetScrollView>
+        </BottomSheet>
+      </Animated.View>
+    </Portal>
+  )
+}
+
+/** A screen's sheet steps aside while another screen, such as an editor opened by a reminder, covers that screen. */
+function ScreenSheet(props) {
+  return useIsFocused() && <OpenSheet {...props} />
+}
+
+/**
+ * A bottom sheet with `title`, `message` and children; it is open while it is mounted. A swipe, the backdrop and the back
+ * button call `onClose`; without `onClose` the user cannot dismiss it. The children render in a portal, outside the
+ * navigator's context.
+ */
+export function Sheet(props) {
+  return useContext(NavigationContext) ? <ScreenSheet {...props} /> : <OpenSheet {...props} />
+}
+
+const useStyles = createStylesHook(colors => ({
+  backdrop: { backgroundColor: colors.backdrop },
+  background: {
+    borderTopLeftRadius: RADIUS.surface,
+    borderTopRightRadius: RADIUS.surface,
+    backgroundColor: colors.background,
+  },
+  handle: {
+    alignSelf: 'center',
+    width: 40,
+    height: 5,
+    marginVertical: SPACING.md,
+    borderRadius: RADIUS.pill,
+    backgroundColor: colors.accent,
+  },
+  content: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingTop: SPACING.xs },
+  heading: { gap: SPACING.xs, marginBottom: SPACING.sm },
+}))

@@ -1,0 +1,3 @@
+export function DishDetailScreen() {
+  return null
+}

@@ -1,0 +1,3 @@
+export function DishEditorScreen() {
+  return null
+}
