@@ -2,18 +2,21 @@
 // Every request has a timeout, and rejects with the `CloudError` of app/domain/cloudError.js.
 
 /**
- * Creating these services sends no request, and neither does anything else while no user is signed in.
+ * While no user is signed in, only `requestSignInCode`, `signInWithCode` and `isAccountDeleted` send a request; the
+ * stores reject with `unauthenticated`.
  * @typedef {{ auth: Auth, recordStore: RecordStore, mediaStore: MediaStore }} Cloud
  */
 
 /**
  * @typedef {object} Auth
  * @property {(listener: (user: User | null) => void) => () => void} subscribe Calls `listener` once the stored session
- *   is loaded, and after each change. Returns the function that unsubscribes.
+ *   is loaded, and after each change. Loading checks the session with the server, so it can take a minute on a silent
+ *   network. A session that the server rejects ends by itself. Returns the function that unsubscribes.
  * @property {(request: { email: string, language: 'en' | 'ja' }) => Promise<void>} requestSignInCode
  * @property {(request: { email: string, code: string }) => Promise<User>} signInWithCode
  * @property {() => Promise<void>} signOut Works offline.
  * @property {() => Promise<void>} deleteAccount Deletes the cloud data and the Auth user. The caller then signs out.
+ * @property {(uid: string) => Promise<boolean>} isAccountDeleted Tells why a session ended by itself. Needs no session.
  *
  * @typedef {{ uid: string, email: string }} User
  */
@@ -40,6 +43,7 @@
  * @property {unknown} pageToken `null` for the first page.
  *
  * @typedef {{ records: object[], nextPageToken: unknown }} RecordPage `nextPageToken` is `null` on the last page.
+ *   Invalid documents are left out, so any page can be short or empty.
  */
 
 /**

@@ -1,0 +1,70 @@
+import { httpsCallableFromURL } from 'firebase/functions'
+
+import { CloudError } from '../domain/cloudError'
+import { toCloudError } from './toCloudError'
+
+/** Gives every request its timeout, its session check and its `CloudError`. */
+export class BackendClient {
+  constructor({ auth, functions, functionsUrl, timeouts }) {
+    this.auth = auth
+    this.functions = functions
+    this.functionsUrl = functionsUrl
+    this.timeouts = timeouts
+  }
+
+  /**
+   * Calls `sendRequest` with a signal that aborts after `timeoutMs` or with `signal`. The result rejects at that moment
+   * even if `sendRequest` ignores its signal, as the Firebase SDK has to.
+   */
+  async runRequest(sendRequest, { timeoutMs = this.timeouts.requestMs, signal } = {}) {
+    if (signal?.aborted) throw new CloudError('unreachable', 'Request aborted before it was sent')
+    const controller = new AbortController()
+    const abortRequest = () => controller.abort()
+    const interruption = new Promise((_, reject) => {
+      controller.signal.addEventListener('abort', () => {
+        const message = signal?.aborted ? 'Request aborted' : `Request timed out after ${timeoutMs} ms`
+        reject(new CloudError('unreachable', message))
+      })
+    })
+    const timer = setTimeout(abortRequest, timeoutMs)
+    signal?.addEventListener('abort', abortRequest)
+    try {
+      return await Promise.race([sendRequest(controller.signal), interruption])
+    } catch (error) {
+      throw toCloudError(error)
+    } finally {
+      clearTimeout(timer)
+      signal?.removeEventListener('abort', abortRequest)
+    }
+  }
+
+  /** Like `runRequest`, but calls `sendRequest({ idToken, signal })`, and only while a user is signed in. */
+  async runUserRequest(sendRequest, options) {
+    await this.runRequest(() => this.auth.authStateReady(), { signal: options?.signal })
+    const user = this.auth.currentUser
+    if (!user) throw new CloudError('unauthenticated', 'No user is signed in')
+    try {
+      return await this.runRequest(async signal => sendRequest({ idToken: await user.getIdToken(), signal }), options)
+    } catch (error) {
+      // The rules and the token refresh answer for a deleted account as they do for a bad record or a revoked session.
+      const isDenied = error.code === 'refused' || error.code === 'unauthenticated'
+      if (isDenied && (await this.isAccountDeleted(user.uid))) {
+        throw new CloudError('accountDeleted', `Account ${user.uid} was deleted`, { cause: error })
+      }
+      throw error
+    }
+  }
+
+  /** Resolves to the reply of the callable function `name`. */
+  async callFunction(name, data, { timeoutMs = this.timeouts.requestMs } = {}) {
+    const callable = httpsCallableFromURL(this.functions, `${this.functionsUrl}/${name}`, { timeout: timeoutMs })
+    // The SDK's own timeout starts only after its token refresh.
+    const reply = await this.runRequest(() => callable(data), { timeoutMs })
+    return reply.data
+  }
+
+  async isAccountDeleted(uid) {
+    const { isDeleted } = await this.callFunction('getAccountStatus', { uid })
+    return isDeleted
+  }
+}

@@ -1,0 +1,46 @@
+import { onAuthStateChanged, signInWithCustomToken, signOut } from 'firebase/auth'
+
+function toUser({ uid, email }) {
+  return { uid, email }
+}
+
+/** The `Auth` service: an e-mailed code is exchanged for a Firebase custom token. */
+export class FirebaseAuth {
+  constructor({ auth, client, timeouts }) {
+    this.auth = auth
+    this.client = client
+    this.timeouts = timeouts
+  }
+
+  subscribe(listener) {
+    return onAuthStateChanged(this.auth, user => listener(user && toUser(user)))
+  }
+
+  async requestSignInCode({ email, language }) {
+    await this.client.callFunction('requestSignInCode', { email, language })
+  }
+
+  async signInWithCode({ email, code }) {
+    const { customToken } = await this.client.callFunction('verifySignInCode', { email, code })
+    const { user } = await this.client.runRequest(() => signInWithCustomToken(this.auth, customToken))
+    return toUser(user)
+  }
+
+  signOut() {
+    return signOut(this.auth)
+  }
+
+  async deleteAccount() {
+    const options = { timeoutMs: this.timeouts.accountDeletionMs }
+    try {
+      await this.client.runUserRequest(() => this.client.callFunction('deleteAccount', null, options), options)
+    } catch (error) {
+      // The account is already deleted if an earlier reply was lost, or if another device was first.
+      if (error.code !== 'accountDeleted') throw error
+    }
+  }
+
+  isAccountDeleted(uid) {
+    return this.client.isAccountDeleted(uid)
+  }
+}
