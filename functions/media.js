@@ -1,0 +1,49 @@
+const { authenticateRequest, hasDeletionStarted } = require('./accounts')
+const { getObjectKey, isMediaKey } = require('./objectKeys')
+
+const MAX_FILE_BYTES = 30_000_000
+
+function sendError(response, status, message) {
+  response.status(status).json({ error: message })
+}
+
+async function receiveFile({ storage, objectKey, request, response }) {
+  const byteCount = request.rawBody?.length ?? 0
+  if (byteCount === 0) return sendError(response, 400, 'Expected a file as the request body')
+  if (byteCount > MAX_FILE_BYTES) {
+    return sendError(response, 413, `Expected at most ${MAX_FILE_BYTES} bytes, received ${byteCount}`)
+  }
+  await storage.putObject(objectKey, request.rawBody)
+  response.status(204).end()
+}
+
+async function sendFile({ storage, objectKey, response }) {
+  const body = await storage.getObject(objectKey)
+  if (!body) return sendError(response, 404, 'No file has this media key')
+  // The body is buffered, because a streamed response is limited to 10 MB.
+  response.type('application/octet-stream').send(body)
+}
+
+async function deleteFile({ storage, objectKey, response }) {
+  await storage.deleteObject(objectKey)
+  response.status(204).end()
+}
+
+const METHOD_HANDLERS = { PUT: receiveFile, GET: sendFile, DELETE: deleteFile }
+
+/** Serves `/<mediaKey>` from the files of the ID token's account. */
+async function handleMediaRequest(context, request, response) {
+  // A deleted photo must not survive in the phone's HTTP cache.
+  response.set('Cache-Control', 'no-store')
+  const uid = await authenticateRequest(context, request)
+  if (!uid) return sendError(response, 401, 'The ID token is missing, expired or revoked')
+  if (await hasDeletionStarted(context, uid)) return sendError(response, 401, 'The account was deleted')
+
+  const mediaKey = request.path.slice(1)
+  if (!isMediaKey(mediaKey)) return sendError(response, 400, 'Expected the path /<mediaId>.<thumbnail or full>')
+  const handleMethod = METHOD_HANDLERS[request.method]
+  if (!handleMethod) return sendError(response, 405, `Expected PUT, GET or DELETE, received ${request.method}`)
+  await handleMethod({ storage: context.storage, objectKey: getObjectKey(uid, mediaKey), request, response })
+}
+
+module.exports = { handleMediaRequest }

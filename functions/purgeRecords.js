@@ -1,0 +1,97 @@
+// Every push sets `receivedAt`. The purge examines a document once that is 30 days old, and removes the field, so each
+// version of a record is examined once and an interrupted run loses nothing.
+const { FieldValue } = require('firebase-admin/firestore')
+
+const { DAY_MS } = require('./durations')
+const { getMediaObjectKeys } = require('./objectKeys')
+
+const RETENTION_MS = 30 * DAY_MS
+const PAGE_SIZE = 100
+const DISH_CHILD_ENTITIES = ['dishTags', 'dishLinks', 'media']
+const ENTITIES = ['reminders', 'tags', 'dishes', ...DISH_CHILD_ENTITIES]
+
+const getEntity = snapshot => snapshot.ref.parent.id
+const getUid = snapshot => snapshot.ref.parent.parent.id
+const isDeleted = snapshot => snapshot.exists && snapshot.get('deletedAt') !== null
+const isExamined = snapshot => snapshot.get('receivedAt') === undefined
+
+function toTombstone(snapshot) {
+  const { id, updatedAt, deletedAt, revision, mergedIntoTagId } = snapshot.data()
+  return { id, updatedAt, deletedAt, revision, ...(getEntity(snapshot) === 'tags' && { mergedIntoTagId }) }
+}
+
+/** Resolves to the live children of `dish`, except those whose own retention period is still running. */
+async function findChildrenOfDish(transaction, account, dish) {
+  const replies = await Promise.all(
+    DISH_CHILD_ENTITIES.map(entity => transaction.get(account.collection(entity).where('dishId', '==', dish.id))),
+  )
+  return replies.flatMap(reply => reply.docs).filter(child => !isDeleted(child) && isExamined(child))
+}
+
+/**
+ * Resolves to the orphans, as `{ child, dish }`, that examining `snapshot` reveals. An orphan is a live child of a
+ * purged dish: one device added it before it learned that another had deleted the dish.
+ */
+async function findOrphans(transaction, account, snapshot) {
+  if (getEntity(snapshot) === 'dishes' && isDeleted(snapshot)) {
+    const children = await findChildrenOfDish(transaction, account, snapshot)
+    return children.map(child => ({ child, dish: snapshot }))
+  }
+  if (DISH_CHILD_ENTITIES.includes(getEntity(snapshot)) && !isDeleted(snapshot)) {
+    const dish = await transaction.get(account.collection('dishes').doc(snapshot.get('dishId')))
+    if (isDeleted(dish) && isExamined(dish)) return [{ child: snapshot, dish }]
+  }
+  return []
+}
+
+/** The new revision makes devices pull the tombstones. `updatedAt` stays, so that any edit of an orphan still wins. */
+async function writeOrphanTombstones(transaction, account, orphans) {
+  const counter = await transaction.get(account.collection('sync').doc('state'))
+  const revision = (counter.get('revisionCounter') ?? 0) + 1
+  transaction.set(counter.ref, { revisionCounter: revision })
+  for (const { child, dish } of orphans) {
+    transaction.set(child.ref, { ...toTombstone(child), deletedAt: dish.get('deletedAt'), revision })
+  }
+}
+
+function purgeAccountDocuments({ firestore, storage }, { uid, references, cutoffDate }) {
+  const account = firestore.collection('users').doc(uid)
+  return firestore.runTransaction(async transaction => {
+    // A push may have replaced a document since the query.
+    const snapshots = await transaction.getAll(...references)
+    const dueSnapshots = snapshots.filter(snapshot => snapshot.get('receivedAt')?.toDate() <= cutoffDate)
+    const orphans = (await Promise.all(dueSnapshots.map(due => findOrphans(transaction, account, due)))).flat()
+
+    if (orphans.length > 0) await writeOrphanTombstones(transaction, account, orphans)
+    for (const snapshot of dueSnapshots) {
+      if (isDeleted(snapshot)) transaction.set(snapshot.ref, toTombstone(snapshot))
+      else transaction.update(snapshot.ref, { receivedAt: FieldValue.delete() })
+    }
+
+    // The files go while the transaction locks their records, so a push that revives one uploads it afterwards.
+    const purgedSnapshots = [...dueSnapshots.filter(isDeleted), ...orphans.map(orphan => orphan.child)]
+    const purgedMedia = purgedSnapshots.filter(snapshot => getEntity(snapshot) === 'media')
+    const objectKeys = purgedMedia.flatMap(media => getMediaObjectKeys(uid, media.id))
+    await Promise.all(objectKeys.map(objectKey => storage.deleteObject(objectKey)))
+  })
+}
+
+async function purgeEntity(context, entity, cutoffDate) {
+  const dueQuery = context.firestore.collectionGroup(entity).where('receivedAt', '<=', cutoffDate)
+  let page
+  do {
+    page = await dueQuery.select().limit(PAGE_SIZE).get()
+    for (const uid of new Set(page.docs.map(getUid))) {
+      const references = page.docs.filter(snapshot => getUid(snapshot) === uid).map(snapshot => snapshot.ref)
+      await purgeAccountDocuments(context, { uid, references, cutoffDate })
+    }
+  } while (page.size === PAGE_SIZE)
+}
+
+/** Shrinks deleted records and orphans to tombstones, and deletes their files, 30 days after the server got them. */
+async function purgeRecords(context) {
+  const cutoffDate = new Date(Date.now() - RETENTION_MS)
+  for (const entity of ENTITIES) await purgeEntity(context, entity, cutoffDate)
+}
+
+module.exports = { purgeRecords }

@@ -1,0 +1,44 @@
+const { HttpsError } = require('firebase-functions/https')
+const { z } = require('zod')
+
+const STATUS_CODES = {
+  invalidEmail: 'invalid-argument',
+  invalidCode: 'invalid-argument',
+  expiredCode: 'failed-precondition',
+  rateLimited: 'resource-exhausted',
+}
+
+// app/domain/signIn.js applies the same rules in the sign-in form.
+const emailSchema = z.string().normalize('NFKC').trim().toLowerCase().max(254).pipe(z.email())
+const codeSchema = z
+  .string()
+  .normalize('NFKC')
+  .overwrite(text => text.replace(/\D/g, ''))
+  .length(6)
+
+/** `reason` becomes the code of the app's `CloudError`. */
+function createSignInError(reason) {
+  return new HttpsError(STATUS_CODES[reason], `Sign-in refused: ${reason}`, { reason })
+}
+
+function parseEmail(request) {
+  const { success, data } = emailSchema.safeParse(request.data?.email)
+  if (!success) throw createSignInError('invalidEmail')
+  return data
+}
+
+function parseCode(request) {
+  const { success, data } = codeSchema.safeParse(request.data?.code)
+  if (!success) throw createSignInError('invalidCode')
+  return data
+}
+
+/** Returns the caller's IPv4 address, or the /64 prefix of its IPv6 address, all of which one subscriber holds. */
+function getCallerAddress(request) {
+  // Google's front end appends the address that it saw. Earlier entries are the caller's own claim.
+  const forwardedAddresses = request.rawRequest.get('X-Forwarded-For') ?? ''
+  const address = forwardedAddresses.split(',').at(-1).trim()
+  return address.split(':').slice(0, 4).join(':')
+}
+
+module.exports = { createSignInError, getCallerAddress, parseCode, parseEmail }
