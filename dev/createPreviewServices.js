@@ -1,9 +1,13 @@
 import { openDatabaseAsync } from 'expo-sqlite'
+import { browserLocalPersistence } from 'firebase/auth'
 
+import { createFirebaseCloud } from '../app/api/createFirebaseCloud'
 import { systemServices } from '../app/platform/systemServices'
+import { DEV_BACKEND_SETTINGS } from './backend/settings'
 import { BannerNotifier } from './standIns/BannerNotifier'
 import { connectivity } from './standIns/connectivity'
 import { documentGateway } from './standIns/documentGateway'
+import { fileTransfer } from './standIns/fileTransfer'
 import { IndexedDbFileStorage } from './standIns/IndexedDbFileStorage'
 import { createMediaPicker } from './standIns/mediaPicker'
 import { mediaProcessor } from './standIns/mediaProcessor'
@@ -27,6 +31,6 @@ export async function createPreviewServices({ arePermissionsDenied }) {
       openSettings: async () => systemSettings.open(),
     },
     Pager,
-    cloud: null,
+    cloud: createFirebaseCloud({ settings: DEV_BACKEND_SETTINGS, persistence: browserLocalPersistence, fileTransfer }),
   }
 }

@@ -42,7 +42,7 @@
  * @property {(path: string) => Promise<void>} deleteFile Accepts a missing file.
  * @property {(path: string) => Promise<void>} deleteDirectory Recursive. Accepts a missing directory.
  * @property {(temporaryUri: string) => Promise<void>} deleteTemporaryFile Accepts a missing file, and never deletes a
- *   file outside the app's cache.
+ *   file outside the app's temporary directories.
  * @property {(path: string) => Promise<string[]>} listFileNames Resolves to `[]` for a missing directory.
  * @property {() => Promise<number>} getFreeBytes
  * @property {(uri: string) => Promise<FileReader>} openReader Takes a URI from `getUri` or `pickFile`.
@@ -101,7 +101,8 @@
 /**
  * Exchanges files with other apps.
  * @typedef {object} DocumentGateway
- * @property {() => Promise<{ uri: string, name: string } | null>} pickFile Resolves to `null` when cancelled.
+ * @property {() => Promise<{ uri: string, name: string } | null>} pickFile Resolves to `null` when cancelled. `uri`
+ *   is a temporary copy, which takes time to make and which the caller deletes.
  * @property {(uri: string) => Promise<void>} shareFile Cannot report whether the file was saved.
  * @property {(uri: string) => Promise<boolean>} saveToDirectory Asks for a directory and copies the file into it.
  *   Resolves to `false` when cancelled.

@@ -1,4 +1,4 @@
-import { pickFile } from '../../app/platform/pickFile'
+import { getDocumentAsync } from 'expo-document-picker'
 
 function downloadFile(uri) {
   const link = document.createElement('a')
@@ -9,7 +9,10 @@ function downloadFile(uri) {
 
 /** A `DocumentGateway` for which both sharing and saving are a download. */
 export const documentGateway = {
-  pickFile,
+  async pickFile() {
+    const { canceled, assets } = await getDocumentAsync({ base64: false })
+    return canceled ? null : { uri: assets[0].uri, name: assets[0].name }
+  },
 
   async shareFile(uri) {
     downloadFile(uri)
