@@ -1,3 +1,5 @@
+import { format } from 'node:util'
+
 import { configure } from '@testing-library/react-native'
 
 configure({ asyncUtilTimeout: 15_000 })
@@ -16,4 +18,17 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
     measureFirstChildLayout: () => viewport,
     measureItemLayout: () => ({ ...viewport, height: 100 }),
   }
+})
+
+// The stores finish real database and file work on their own schedule, which React reports as an update outside act().
+// Any other console error fails the test.
+const consoleErrors = []
+console.error = (...values) => {
+  const message = format(...values)
+  if (!message.includes('not wrapped in act(')) consoleErrors.push(message)
+}
+
+afterEach(() => {
+  const messages = consoleErrors.splice(0)
+  if (messages.length > 0) throw new Error(`Unexpected console.error: ${messages.join('\n')}`)
 })
