@@ -1,3 +1,38 @@
+const getLatestEntryUpdateSql = row => `
+  UPDATE dishNameIndex SET (dishId, cookedOn, createdAt, rating) = (
+    SELECT id, cookedOn, createdAt, rating FROM dishes WHERE foldedName = ${row}.foldedName AND deletedAt IS NULL
+    ORDER BY cookedOn DESC, createdAt DESC, id DESC LIMIT 1
+  ) WHERE foldedName = ${row}.foldedName;`
+
+const ADD_NEW_ENTRY_SQL = `
+  INSERT INTO dishNameIndex (foldedName, entryCount) SELECT new.foldedName, 1 WHERE new.deletedAt IS NULL
+  ON CONFLICT (foldedName) DO UPDATE SET entryCount = entryCount + 1;
+  ${getLatestEntryUpdateSql('new')}`
+
+const REMOVE_OLD_ENTRY_SQL = `
+  UPDATE dishNameIndex SET entryCount = entryCount - 1 WHERE foldedName = old.foldedName AND old.deletedAt IS NULL;
+  DELETE FROM dishNameIndex WHERE foldedName = old.foldedName AND entryCount = 0;
+  ${getLatestEntryUpdateSql('old')}`
+
+// dishNameIndex has one row for each folded name of a live dish; its last four columns describe the latest entry.
+// Triggers maintain it, because only they see the previous name of a renamed, tombstoned or hard-deleted row.
 export const CREATE_DISH_HISTORY_INDEXES = `
   CREATE INDEX dishesByFoldedName ON dishes (foldedName, cookedOn, createdAt, id) WHERE deletedAt IS NULL;
+
+  CREATE TABLE dishNameIndex (
+    foldedName TEXT PRIMARY KEY,
+    entryCount INTEGER NOT NULL,
+    dishId TEXT,
+    cookedOn TEXT,
+    createdAt INTEGER,
+    rating INTEGER
+  ) STRICT, WITHOUT ROWID;
+  CREATE INDEX dishNamesByLatestEntry ON dishNameIndex (cookedOn, createdAt, dishId, rating);
+
+  CREATE TRIGGER indexInsertedDishName AFTER INSERT ON dishes BEGIN ${ADD_NEW_ENTRY_SQL} END;
+  CREATE TRIGGER indexDeletedDishName AFTER DELETE ON dishes BEGIN ${REMOVE_OLD_ENTRY_SQL} END;
+  CREATE TRIGGER indexUpdatedDishName AFTER UPDATE OF foldedName, cookedOn, createdAt, rating, deletedAt ON dishes BEGIN
+    ${REMOVE_OLD_ENTRY_SQL}
+    ${ADD_NEW_ENTRY_SQL}
+  END;
 `
