@@ -5,6 +5,7 @@ import { getTagKey, normalizeTagName } from '../domain/tag'
 import { getRecord, getRecordsById, selectDishChildren, selectRecords } from './recordQueries'
 import { JSON_LIST } from './Session'
 import { getAccountId } from './syncState'
+import { getMergeTargets } from './tagMerge'
 
 /** Throws a `ZodError` unless `record` is valid. The device's own fields are kept. */
 function validateRecord(entity, record) {
@@ -13,7 +14,8 @@ function validateRecord(entity, record) {
 
 /**
  * Returns the records that make `requestedChildren` the dish's children, in that order. A live child that the editor
- * never showed, because a pull added it during the edit, is kept after them.
+ * never showed, because a pull added it during the edit, is kept after them. Each child's `updatedAt` is at least the
+ * dish's, so that the save that wins the dish also wins its children when the clock is behind.
  */
 async function buildChildEdits(context, entity, { liveChildren, requestedChildren, wasShown }) {
   const { session, dish, now } = context
@@ -25,24 +27,26 @@ async function buildChildEdits(context, entity, { liveChildren, requestedChildre
   const keptChildren = [
     ...requestedChildren.map(child => ({ ...child, updatedAt: storedChildren.get(child.id)?.updatedAt })),
     ...otherChildren.filter(child => !isRemoved(child)),
-  ].map((child, position) => markEdited({ ...child, dishId: dish.id, ownerId: dish.ownerId, position }, now))
+  ].map((child, position) => markEdited({ ...child, dishId: dish.id, ownerId: dish.ownerId, position }, dish.updatedAt))
   return [
     ...keptChildren.map(child => validateRecord(entity, child)),
-    ...otherChildren.filter(isRemoved).map(child => markDeleted(child, now)),
+    ...otherChildren.filter(isRemoved).map(child => ({ ...markDeleted(child, dish.updatedAt), deletedAt: now })),
   ]
 }
 
-/** Replaces each name by its tag's current name, in case a pull renamed the tag during the edit. */
-async function followTagRenames({ session, baseDish }, tagNames) {
-  const shownTagIds = new Map(baseDish?.tags.map(tag => [tag.name, tag.id]))
-  const storedTags = await getRecordsById(session, 'tags', [...shownTagIds.values()])
-  return tagNames.map(name => storedTags.get(shownTagIds.get(name))?.name ?? name)
+/** Returns a Map from each tag name that the editor showed to that tag now, after any rename or merge by a pull. */
+async function getShownTags({ session, baseDish }) {
+  if (!baseDish?.tags.length) return new Map()
+  const targetIds = await getMergeTargets(session)
+  const getCurrentId = tag => targetIds.get(tag.id) ?? tag.id
+  const storedTags = await getRecordsById(session, 'tags', baseDish.tags.map(getCurrentId))
+  return new Map(baseDish.tags.map(tag => [tag.name, storedTags.get(getCurrentId(tag)) ?? tag]))
 }
 
 /** Returns the tag of each name, and the edits that create missing tags or add existing ones to the dish's account. */
 async function resolveTags(context, tagNames) {
   const { session, dish, accountId, now, generateId } = context
-  const names = removeDuplicates((await followTagRenames(context, tagNames)).map(normalizeTagName), getTagKey)
+  const names = removeDuplicates(tagNames.map(normalizeTagName), getTagKey)
   const liveTags = await selectRecords(session, 'tags', `nameKey IN ${JSON_LIST} AND deletedAt IS NULL`, [
     JSON.stringify(names.map(getTagKey)),
   ])
@@ -58,11 +62,17 @@ async function resolveTags(context, tagNames) {
   return { tags, tagEdits: tags.filter(tag => !liveTags.includes(tag)) }
 }
 
-async function buildDishTagEdits(context, tags) {
+async function buildDishTagEdits(context, tags, shownTags) {
+  const { session, dish, baseDish } = context
+  const liveDishTags = await selectDishChildren(session, 'dishTags', dish.id)
+  const linkedTagIds = liveDishTags.map(dishTag => dishTag.tagId)
+  const linkedTags = await getRecordsById(session, 'tags', linkedTagIds)
+  // Keeping a link to a deleted tag would count as a new use of the tag, which revives it.
+  const deletedTags = [...linkedTags.values()].filter(tag => tag.deletedAt !== null && tag.mergedIntoTagId === null)
   return buildChildEdits(context, 'dishTags', {
-    liveChildren: await selectDishChildren(context.session, 'dishTags', context.dish.id),
-    requestedChildren: tags.map(tag => ({ id: getDishTagId(context.dish.id, tag.id), tagId: tag.id })),
-    wasShown: dishTag => context.baseDish.tags.some(tag => tag.id === dishTag.tagId),
+    liveChildren: liveDishTags,
+    requestedChildren: tags.map(tag => ({ id: getDishTagId(dish.id, tag.id), tagId: tag.id })),
+    wasShown: ({ tagId }) => [...baseDish.tags, ...shownTags.values(), ...deletedTags].some(tag => tag.id === tagId),
   })
 }
 
@@ -105,11 +115,13 @@ export async function buildDishEdits(session, input, { baseDish, now, generateId
   const dish = validateRecord('dishes', markEdited({ id, name, cookedOn, rating, notes, ...storedFields }, now))
 
   const context = { session, dish, baseDish, accountId, now, generateId }
-  const { tags, tagEdits } = await resolveTags(context, input.tagNames)
+  const shownTags = await getShownTags(context)
+  const tagNames = input.tagNames.map(tagName => shownTags.get(tagName)?.name ?? tagName)
+  const { tags, tagEdits } = await resolveTags(context, tagNames)
   return {
     tags: tagEdits,
     dishes: [dish],
-    dishTags: await buildDishTagEdits(context, tags),
+    dishTags: await buildDishTagEdits(context, tags, shownTags),
     dishLinks: await buildLinkEdits(context, input.linkUrls),
     media: await buildMediaEdits(context, input.media),
   }

@@ -2,9 +2,11 @@ import { ERROR_ATTEMPT_COUNT } from '../domain/retry'
 
 const ACCOUNT_ID_SQL = '(SELECT accountId FROM syncAccount)'
 
+/** SQLite uses the index mediaByUploadOrder only for a query that contains this exact condition. */
+export const IS_UPLOAD_UNFINISHED_SQL = "uploadState IN ('queued', 'uploading', 'failed')"
+
 const UNFINISHED_UPLOADS_SQL = `
-  SELECT 1 FROM media
-  WHERE dishId = dishes.id AND deletedAt IS NULL AND uploadState IN ('queued', 'uploading', 'failed')`
+  SELECT 1 FROM media WHERE dishId = dishes.id AND deletedAt IS NULL AND ${IS_UPLOAD_UNFINISHED_SQL}`
 
 /**
  * The `syncState` of the `dishes` row in scope. It is derived, so it cannot disagree with the outbox.

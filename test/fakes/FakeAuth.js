@@ -38,6 +38,10 @@ export class FakeAuth extends FakeEventSource {
     })
   }
 
+  isAccountDeleted(uid) {
+    return this.network.sendRequest('isAccountDeleted', () => this.backend.isAccountDeleted(uid))
+  }
+
   #setUser(user) {
     this.user = user
     for (const listener of [...this.listeners]) listener(user)

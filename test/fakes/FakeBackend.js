@@ -91,6 +91,10 @@ export class FakeBackend {
     fs.rmSync(path.join(this.mediaDirectory, uid), { recursive: true, force: true })
   }
 
+  isAccountDeleted(uid) {
+    return this.#deletedUids.has(uid)
+  }
+
   /** Does what the scheduled function does, at the time of `clock`. */
   purgeDeletedRecords() {
     for (const [uid, recordServer] of this.#recordServers) {

@@ -1,3 +1,8 @@
+import fs from 'node:fs'
+
+import { when } from 'mobx'
+
+import { FakeBackend } from '../fakes/FakeBackend'
 import { createTestDevice } from './testDevice'
 
 export const DEFAULT_EMAIL = 'cook@example.com'
@@ -28,4 +33,27 @@ export async function syncDevices(...devices) {
   for (const { syncStore } of devices) {
     if (!(await syncStore.syncNow())) throw new Error('syncNow resolved to false', { cause: syncStore.lastError })
   }
+}
+
+/** Resolves to a new `FakeBackend` and two devices that are signed in to one account on it. */
+export async function createSyncedPair() {
+  const backend = new FakeBackend()
+  const deviceA = await createSignedInDevice(backend)
+  const deviceB = await createSignedInDevice(backend)
+  return { backend, deviceA, deviceB, uid: deviceA.accountStore.accountId }
+}
+
+/** Moves the clock of `device` without running its timers, so that no sync starts. */
+export function shiftClock(device, durationMs) {
+  device.services.clock.time += durationMs
+}
+
+/** Resolves once the sync that a launch or a sign-in started has ended. */
+export function waitUntilIdle(device) {
+  return when(() => !device.syncStore.isSyncing)
+}
+
+/** Resolves to the content of the full file of `media`, as `device` downloads it. */
+export async function downloadContent(device, media) {
+  return fs.readFileSync(new URL(await device.syncStore.downloadMediaFile(media, 'full')), 'utf8')
 }

@@ -28,6 +28,7 @@ export const CREATE_RECORD_TABLES = `
     ownerId TEXT
   ) STRICT;
   CREATE INDEX tagsByNameKey ON tags (nameKey) WHERE deletedAt IS NULL;
+  CREATE INDEX tagsByMergeTarget ON tags (mergedIntoTagId) WHERE mergedIntoTagId IS NOT NULL;
 
   CREATE TABLE dishTags (
     id TEXT PRIMARY KEY,
@@ -39,7 +40,7 @@ export const CREATE_RECORD_TABLES = `
     ownerId TEXT
   ) STRICT;
   CREATE INDEX dishTagsByDish ON dishTags (dishId, position) WHERE deletedAt IS NULL;
-  CREATE INDEX dishTagsByTag ON dishTags (tagId) WHERE deletedAt IS NULL;
+  CREATE INDEX dishTagsByTag ON dishTags (tagId, ownerId) WHERE deletedAt IS NULL;
 
   CREATE TABLE dishLinks (
     id TEXT PRIMARY KEY,
