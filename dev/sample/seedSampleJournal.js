@@ -6,13 +6,20 @@ import { SettingsStore } from '../../app/store/SettingsStore'
 import { ENGLISH_TEXT } from './englishText'
 import { SAMPLE_DISHES } from './entries'
 import { JAPANESE_TEXT } from './japaneseText'
-import { drawDishPicture } from './pictures/drawDishPicture'
+import { PictureWorkerPool } from './PictureWorkerPool'
 
 const TEXT_BY_LANGUAGE = { en: ENGLISH_TEXT, ja: JAPANESE_TEXT }
 
-function importPictures(services, dishKey, { daysAgo, pictureCount = 1 }) {
+// Drawing time grows with the pixel count, so only the entries at the top of the journal get large pictures.
+const RECENT_DAY_COUNT = 10
+const RECENT_PICTURE_SIZE = 720
+const OLDER_PICTURE_SIZE = 440
+
+function importPictures(services, workerPool, dishKey, { daysAgo, pictureCount = 1 }) {
+  const size = daysAgo < RECENT_DAY_COUNT ? RECENT_PICTURE_SIZE : OLDER_PICTURE_SIZE
   const imports = Array.from({ length: pictureCount }, async (_, pictureIndex) => {
-    const sourceUri = drawDishPicture({ dishKey, seed: daysAgo, pictureIndex })
+    const blob = await workerPool.drawPicture({ dishKey, seed: daysAgo, pictureIndex, size })
+    const sourceUri = URL.createObjectURL(blob)
     const { uri, width, height } = await services.mediaProcessor.compressPhoto(sourceUri)
     const media = { id: services.generateId(), kind: 'photo', width, height, durationSec: null }
     await services.fileStorage.importFile(uri, getMediaPath(media, 'full'))
@@ -29,6 +36,7 @@ export async function seedSampleJournal(services) {
   const dishRepository = new DishRepository({ database, ...services })
 
   await database.open()
+  const workerPool = new PictureWorkerPool()
   try {
     const saves = Object.entries(SAMPLE_DISHES).flatMap(([dishKey, { entries, linkUrls = [] }]) =>
       entries.map(async (entry, entryIndex) =>
@@ -40,12 +48,13 @@ export async function seedSampleJournal(services) {
           notes: text.dishes[dishKey].notes[entryIndex],
           tagNames: entry.tags.map(tagKey => text.tags[tagKey]),
           linkUrls,
-          media: await importPictures(services, dishKey, entry),
+          media: await importPictures(services, workerPool, dishKey, entry),
         }),
       ),
     )
     await Promise.all(saves)
   } finally {
+    workerPool.terminateWorkers()
     await database.close()
   }
 }
