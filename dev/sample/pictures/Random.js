@@ -1,6 +1,6 @@
 const MODULUS = 2 ** 31 - 1
 const MULTIPLIER = 48_271
-const SEED_MULTIPLIER = 2_654_435_761
+const SEED_MULTIPLIER = 1_167_917_467
 
 export const FULL_TURN = 2 * Math.PI
 

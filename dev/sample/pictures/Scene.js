@@ -49,7 +49,7 @@ export class Scene {
   #rasterizeShape(shape, { column: centerColumn, row: centerRow, angle, scale, tilt, base }) {
     const { size, heights, materials, pixelsPerUnit } = this
     const { squareness, taper, pinch, bend, irregularity, ringWidth, profile, isDraped, coating, opacity } = shape
-    const { noise, noiseTone, noiseHeight, tones, getPattern, patternHeight, gloss } = shape
+    const { noise, noiseTone, noiseHeight, tones, getPattern, patternHeight, gloss, outlineFrequency } = shape
     const [reds, greens, blues] = shape.ramps
     const [radiusX, radiusY, thickness] = shape.size.map(length => length * scale)
     const frequencyX = radiusX / shape.noiseSize[0]
@@ -84,7 +84,10 @@ export class Scene {
         const v = (straightV - bend * u * u) / (1 - taper * u - pinch * u * u)
         let distance = Math.sqrt(u * u + v * v - squareness * clampUnit(u * u) * clampUnit(v * v))
         if (distance >= maxU || distance < minDistance) continue
-        if (irregularity) distance *= 1 + irregularity * sampleNoise(SMOOTH_NOISE, u + noiseOffset, v - noiseOffset)
+        if (irregularity) {
+          distance *=
+            1 + irregularity * sampleNoise(SMOOTH_NOISE, u * outlineFrequency + noiseOffset, v * outlineFrequency)
+        }
         if (ringWidth) distance = Math.abs((2 * (1 - distance)) / ringWidth - 1)
         if (distance >= 1) continue
 

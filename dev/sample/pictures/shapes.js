@@ -21,6 +21,7 @@ const DEFAULT_SHAPE = {
   bend: 0,
   /** Distorts the outline with noise. */
   irregularity: 0,
+  outlineFrequency: 1,
   /** Above 0, the shape is a ring with this fraction of the radius as its thickness. */
   ringWidth: 0,
   /** A draped shape follows the surface below it. Others are rigid and intersect it. */

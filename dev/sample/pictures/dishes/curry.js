@@ -3,8 +3,8 @@ import { createCurve } from '../interpolation'
 import { CUSHION, defineShape, SLAB } from '../shapes'
 import { drawPlate, PLATE_LEVEL } from '../tableware'
 
-const RICE_MOUND = defineShape({ colors: ['#f6eedb', '#fffdf5'], size: [22, 30, 5], irregularity: 0.08, gloss: 0 })
-const RICE_GRAIN = defineShape({ colors: ['#fbf5e6', '#fffffc'], size: [1.5, 0.78, 0.6], depth: 0.26, gloss: 0.7 })
+const RICE_MOUND = defineShape({ colors: ['#f6eedb', '#fffdf5'], size: [18, 27, 4], irregularity: 0.08, gloss: 0 })
+const RICE_GRAIN = defineShape({ colors: ['#f3e9d3', '#fdf9ee'], size: [1.55, 0.75, 0.62], depth: 0.16, gloss: 0.7 })
 const SAUCE = defineShape({
   colors: ['#77330a', '#a3520f', '#cf861e'],
   size: [27, 33, 2.6],
@@ -29,7 +29,8 @@ const CHUNK = {
 const CHICKEN = defineShape({
   ...CHUNK,
   colors: ['#7a3810', '#bd7730', '#e2ac62'],
-  size: [6, 4.6, 3.6],
+  size: [6.4, 4.8, 3.6],
+  outlineFrequency: 1.4,
   noiseHeight: 0.6,
   noiseTone: 0.6,
 })
@@ -46,7 +47,7 @@ const PICKLE = defineShape({
 export function drawCurry(scene) {
   drawPlate(scene)
   scene.drawShape(RICE_MOUND, { x: -13 })
-  for (const y of [-10, 10]) scene.scatterShapes(RICE_GRAIN, 420, { x: -14, y, spread: 19 })
+  for (const y of [-10, 10]) scene.scatterShapes(RICE_GRAIN, 560, { x: -14, y, spread: 20 })
   scene.drawShape(SAUCE, { x: 10, elevation: PLATE_LEVEL + 1.6 })
   const chunks = [CHICKEN, CARROT, POTATO]
   for (const y of [-13, 13]) {

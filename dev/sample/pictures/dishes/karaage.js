@@ -5,12 +5,13 @@ import { drawChopsticks, drawPlate, PLATE_LEVEL } from '../tableware'
 
 const CHICKEN = defineShape({
   colors: ['#76300a', '#b96318', '#dd9635', '#f5d088'],
-  size: [9.4, 7.6, 7],
+  size: [10.4, 7.8, 7],
   squareness: 0.25,
-  irregularity: 0.24,
+  irregularity: 0.2,
+  outlineFrequency: 2.2,
   noiseSize: [3.4, 3.4],
-  noiseTone: 0.45,
-  noiseHeight: 1.1,
+  noiseTone: 0.55,
+  noiseHeight: 1.6,
   gloss: 0.25,
 })
 const CRUMB = defineShape({
@@ -48,6 +49,6 @@ export function drawKaraage(scene) {
   scene.scatterShapes(CRUMB, 260, { x: -2, y: -2, spread: 23 })
   scene.drawShape(LEMON, { x: 28, y: 13, elevation: PLATE_LEVEL + 6 })
   scene.drawShape(LEMON, { x: 21, y: 21, elevation: PLATE_LEVEL + 7.5 })
-  scene.scatterShapes(CHERRY_TOMATO, 2, { x: -16, y: 26, spread: 6.5, elevation: PLATE_LEVEL + 4 })
+  scene.scatterShapes(CHERRY_TOMATO, 2, { x: -21, y: 22, spread: 6.5, elevation: PLATE_LEVEL + 4 })
   drawChopsticks(scene, 5)
 }

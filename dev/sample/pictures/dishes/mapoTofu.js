@@ -28,7 +28,8 @@ const TOFU = defineShape({
 })
 const MINCED_PORK = defineShape({
   colors: ['#5a200b', '#a3501e'],
-  size: [1.5, 1.15, 1.3],
+  size: [1.6, 1.2, 1.1],
+  outlineFrequency: 2,
   irregularity: 0.4,
   depth: 0.3,
   noiseSize: [1.2, 1.2],

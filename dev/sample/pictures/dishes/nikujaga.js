@@ -3,7 +3,7 @@ import { drawBowl, drawChopsticks } from '../tableware'
 
 const BROTH_LEVEL = 5
 const BROTH = defineShape({
-  colors: ['#8a4e17', '#bb7f2e'],
+  colors: ['#63320e', '#9c5f1e'],
   size: [37, 37, 0.2],
   profile: SLAB,
   noiseSize: [12, 12],
@@ -11,10 +11,10 @@ const BROTH = defineShape({
 })
 const POTATO = defineShape({
   colors: ['#cf9134', '#edc062', '#f9df92'],
-  size: [8, 6.6, 6],
+  size: [8.6, 6.8, 6],
   profile: CUSHION,
-  squareness: 0.4,
-  taper: 0.2,
+  squareness: 0.65,
+  taper: 0.25,
   irregularity: 0.18,
   noiseSize: [5, 5],
   noiseHeight: 0.25,

@@ -1,6 +1,5 @@
 import { CHERRY_TOMATO, drawBroccoli, LETTUCE, PARSLEY } from '../garnishes'
-import { SMOOTH_NOISE } from '../noise'
-import { CUSHION, defineShape } from '../shapes'
+import { defineShape } from '../shapes'
 import { drawPlate, PLATE_LEVEL } from '../tableware'
 
 const OMELET = defineShape({
@@ -13,18 +12,17 @@ const OMELET = defineShape({
   noiseHeight: 0.45,
   gloss: 0.35,
 })
-const KETCHUP = defineShape({
-  colors: ['#ad1408', '#d92d10'],
-  size: [7.5, 17, 1.5],
-  profile: CUSHION,
-  squareness: 0.5,
-  irregularity: 0.18,
-  isDraped: true,
-  noise: SMOOTH_NOISE,
-  noiseHeight: 0.25,
-  gloss: 0.9,
-})
-const KETCHUP_POOL = { ...KETCHUP, size: [15, 8, 1.5] }
+const KETCHUP = defineShape({ colors: ['#b81608', '#d92d10'], size: [2.1, 2.1, 1.8], noiseTone: 0, gloss: 0.9 })
+const OMELET_POSITION = { y: 5, elevation: PLATE_LEVEL + 0.5 }
+
+function drawKetchupZigzag(scene) {
+  const [radiusX, radiusY, height] = OMELET.size
+  for (let u = -0.68; u < 0.68; u += 0.001) {
+    const v = 0.6 * (1 - u * u) * Math.sin(21 * u)
+    const elevation = OMELET_POSITION.elevation + height * Math.sqrt(1 - u * u - v * v)
+    scene.drawShape(KETCHUP, { x: u * radiusX + 3 * v, y: OMELET_POSITION.y + v * radiusY, elevation })
+  }
+}
 
 export function drawOmurice(scene) {
   drawPlate(scene)
@@ -32,9 +30,8 @@ export function drawOmurice(scene) {
   drawBroccoli(scene, { x: -17, y: -21 })
   drawBroccoli(scene, { x: -6, y: -25 })
   scene.scatterShapes(CHERRY_TOMATO, 2, { x: 13, y: -22, spread: 6.5, elevation: PLATE_LEVEL + 3 })
-  scene.drawShape(KETCHUP_POOL, { x: 1, y: 26 })
-  scene.drawShape(OMELET, { y: 5, elevation: PLATE_LEVEL + 0.5 })
-  scene.drawShape(KETCHUP, { y: 12 })
+  scene.drawShape(OMELET, OMELET_POSITION)
+  drawKetchupZigzag(scene)
   scene.scatterShapes(PARSLEY, 40, { y: 4, spread: 6 })
   scene.scatterShapes(PARSLEY, 30, { y: 5, spread: 28 })
 }

@@ -28,7 +28,7 @@ const SYRUP = defineShape({
   opacity: 0.85,
   gloss: 1,
 })
-const SYRUP_DRIP = { ...SYRUP, size: [13, 2.2, 0.5], bend: 0.8, squareness: 0.8 }
+const SYRUP_DRIP = { ...SYRUP, size: [13, 2.2, 0.5], bend: 0.8, squareness: 0.8, outlineFrequency: 2 }
 const BUTTER = defineShape({
   colors: ['#fbdf7c', '#fff3b8'],
   size: [5, 4.4, 2.4],
@@ -42,7 +42,7 @@ export function drawPancakes(scene) {
   drawPlate(scene)
   scene.drawShape(SYRUP, { x: 4, y: 25 })
   for (const offset of [3, -1, -5]) scene.drawShape(PANCAKE, { x: offset * 0.7 - 2, y: offset })
-  scene.drawShape(SYRUP_DRIP, { x: 1, y: 16, angle: 1.35 })
+  scene.drawShape(SYRUP_DRIP, { x: 1, y: 15, angle: 1.35 })
   scene.drawShape(SYRUP, { x: -5, y: -4 })
   scene.drawShape(BUTTER, { x: -6, y: -6, angle: scene.random.getAngle() })
   scene.scatterShapes(STRAWBERRY, 3, { x: 28, y: 7, spread: 8.5, elevation: 4 })

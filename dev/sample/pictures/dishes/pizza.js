@@ -28,9 +28,10 @@ const MOZZARELLA = defineShape({
   colors: ['#fffcee', '#fdf0c6', '#f5b955'],
   size: [7.2, 6, 0.6],
   profile: CUSHION,
-  irregularity: 0.35,
+  irregularity: 0.28,
+  outlineFrequency: 1.6,
   tones: createCurve(distance => 0.2 + 0.7 * distance ** 4),
-  feather: 0.14,
+  feather: 0.22,
   noiseHeight: 0.12,
   gloss: 0.6,
 })
