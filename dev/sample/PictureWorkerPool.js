@@ -1,21 +1,26 @@
-const MAX_WORKER_COUNT = 4
+import { Semaphore } from 'async-mutex'
+
+const WORKER_COUNT = 3
 
 /** Draws pictures in parallel. The drawing code is in the workers' bundle, so later starts do not load it. */
 export class PictureWorkerPool {
-  #requestCount = 0
   #workers = Array.from(
-    { length: Math.min(navigator.hardwareConcurrency, MAX_WORKER_COUNT) },
+    { length: WORKER_COUNT },
     () => new Worker(new URL('./pictures/pictureWorker', window.location.href)),
   )
+  #idleWorkers = [...this.#workers]
+  #semaphore = new Semaphore(WORKER_COUNT)
 
   /** Resolves to the result of `drawDishPicture(request)`. */
   drawPicture(request) {
-    const worker = this.#workers[this.#requestCount++ % this.#workers.length]
-    const channel = new MessageChannel()
-    return new Promise((resolve, reject) => {
-      channel.port1.onmessage = event => resolve(event.data)
-      worker.addEventListener('error', event => reject(new Error(`The picture worker failed: ${event.message}`)))
-      worker.postMessage(request, [channel.port2])
+    return this.#semaphore.runExclusive(() => {
+      const worker = this.#idleWorkers.pop()
+      const response = new Promise((resolve, reject) => {
+        worker.onmessage = event => resolve(event.data)
+        worker.onerror = event => reject(new Error(`Cannot draw ${request.dishKey}: ${event.message}`))
+        worker.postMessage(request)
+      })
+      return response.finally(() => this.#idleWorkers.push(worker))
     })
   }
 

@@ -1,6 +1,6 @@
 import { drawDishPicture } from './drawDishPicture'
 
-self.onmessage = ({ data: request, ports: [replyPort] }) => {
+self.onmessage = ({ data: request }) => {
   // An unhandled rejection would not reach the worker's `error` event.
-  drawDishPicture(request).then(blob => replyPort.postMessage(blob), reportError)
+  drawDishPicture(request).then(blob => self.postMessage(blob), reportError)
 }

@@ -3,7 +3,7 @@ import { createCurve } from '../interpolation'
 import { CUSHION, defineShape, SLAB } from '../shapes'
 import { drawPlate, PLATE_LEVEL } from '../tableware'
 
-const RICE_MOUND = defineShape({ colors: ['#f6eedb', '#fffdf5'], size: [18, 27, 4], irregularity: 0.08, gloss: 0 })
+const RICE_MOUND = defineShape({ colors: ['#f6eedb', '#fffdf5'], size: [19.5, 28, 4], irregularity: 0.08, gloss: 0 })
 const RICE_GRAIN = defineShape({ colors: ['#f3e9d3', '#fdf9ee'], size: [1.55, 0.75, 0.62], depth: 0.16, gloss: 0.7 })
 const SAUCE = defineShape({
   colors: ['#77330a', '#a3520f', '#cf861e'],
@@ -48,7 +48,7 @@ export function drawCurry(scene) {
   drawPlate(scene)
   scene.drawShape(RICE_MOUND, { x: -13 })
   for (const y of [-10, 10]) scene.scatterShapes(RICE_GRAIN, 560, { x: -14, y, spread: 20 })
-  scene.drawShape(SAUCE, { x: 10, elevation: PLATE_LEVEL + 1.6 })
+  scene.drawShape(SAUCE, { x: 11, elevation: PLATE_LEVEL + 1.6 })
   const chunks = [CHICKEN, CARROT, POTATO]
   for (const y of [-13, 13]) {
     scene.random.scatterPositions(7, { x: 16, y, spread: 13.5 }).forEach((position, index) => {

@@ -49,6 +49,6 @@ export function drawKaraage(scene) {
   scene.scatterShapes(CRUMB, 260, { x: -2, y: -2, spread: 23 })
   scene.drawShape(LEMON, { x: 28, y: 13, elevation: PLATE_LEVEL + 6 })
   scene.drawShape(LEMON, { x: 21, y: 21, elevation: PLATE_LEVEL + 7.5 })
-  scene.scatterShapes(CHERRY_TOMATO, 2, { x: -21, y: 22, spread: 6.5, elevation: PLATE_LEVEL + 4 })
+  scene.scatterShapes(CHERRY_TOMATO, 2, { x: -22, y: 25, spread: 6.5, elevation: PLATE_LEVEL + 4 })
   drawChopsticks(scene, 5)
 }

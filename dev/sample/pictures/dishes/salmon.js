@@ -5,7 +5,7 @@ import { CUSHION, defineShape, SLAB } from '../shapes'
 import { drawChopsticks, drawPlate, PLATE_LEVEL } from '../tableware'
 
 const SAUCE = defineShape({
-  colors: ['#4d1c07', '#a85714'],
+  colors: ['#3a1204', '#a85410'],
   size: [30, 20, 0.6],
   profile: SLAB,
   irregularity: 0.22,
@@ -24,7 +24,7 @@ const SKIN = defineShape({
 })
 const FLESH = defineShape({
   ...FILLET,
-  colors: ['#4f1a05', '#a8460f', '#e2853a', '#f8bf84'],
+  colors: ['#5c1e06', '#be4f14', '#f2863c', '#fdc08a'],
   size: [26, 8, 5],
   tones: createCurve(distance => 0.56 - 0.3 * distance ** 5),
   getPattern: (u, v) => 0.15 * smoothStep(0.55, 1, Math.sin(34 * u + 6 * Math.hypot(v, 0.25))),
@@ -39,7 +39,7 @@ const GLAZE = defineShape({
   irregularity: 0.4,
   isDraped: true,
   feather: 0.6,
-  opacity: 0.6,
+  opacity: 0.45,
   noise: SMOOTH_NOISE,
   noiseHeight: 0.2,
   gloss: 0.95,
