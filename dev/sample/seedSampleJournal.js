@@ -1,7 +1,7 @@
 import { Database } from '../../app/database/Database'
 import { DishRepository } from '../../app/database/DishRepository'
 import { addCalendarDays, toCalendarDate } from '../../app/domain/calendarDate'
-import { getMediaPath } from '../../app/domain/mediaPaths'
+import { importPickedAsset } from '../../app/media/importPickedAsset'
 import { SettingsStore } from '../../app/store/SettingsStore'
 import { ENGLISH_TEXT } from './englishText'
 import { SAMPLE_DISHES } from './entries'
@@ -19,11 +19,8 @@ function importPictures(services, workerPool, dishKey, { daysAgo, pictureCount =
   const size = daysAgo < RECENT_DAY_COUNT ? RECENT_PICTURE_SIZE : OLDER_PICTURE_SIZE
   const imports = Array.from({ length: pictureCount }, async (_, pictureIndex) => {
     const blob = await workerPool.drawPicture({ dishKey, seed: daysAgo, pictureIndex, size })
-    const sourceUri = URL.createObjectURL(blob)
-    const { uri, width, height } = await services.mediaProcessor.compressPhoto(sourceUri)
-    const media = { id: services.generateId(), kind: 'photo', width, height, durationSec: null }
-    await services.fileStorage.importFile(uri, getMediaPath(media, 'full'))
-    return { ...media, bytes: await services.fileStorage.getFileSize(getMediaPath(media, 'full')) }
+    const asset = { uri: URL.createObjectURL(blob), kind: 'photo', bytes: blob.size, durationSec: null, takenOn: null }
+    return importPickedAsset(services, asset, { id: services.generateId() })
   })
   return Promise.all(imports)
 }
