@@ -1,6 +1,6 @@
 import { Semaphore } from 'async-mutex'
 
-const WORKER_COUNT = 3
+const WORKER_COUNT = 4
 
 /** Draws pictures in parallel. The drawing code is in the workers' bundle, so later starts do not load it. */
 export class PictureWorkerPool {

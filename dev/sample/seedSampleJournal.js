@@ -15,12 +15,23 @@ const RECENT_DAY_COUNT = 10
 const RECENT_PICTURE_SIZE = 720
 const OLDER_PICTURE_SIZE = 440
 
+const toProcessedFile = ({ blob, size }) => ({ uri: URL.createObjectURL(blob), width: size, height: size })
+
+function importPicture({ fileStorage, generateId }, { full, thumbnail }) {
+  // The worker has encoded both files, so the main thread does not decode and encode them again.
+  const mediaProcessor = {
+    compressPhoto: async () => toProcessedFile(full),
+    createThumbnail: async () => toProcessedFile(thumbnail),
+  }
+  const asset = { uri: URL.createObjectURL(full.blob), kind: 'photo', bytes: full.blob.size, durationSec: null }
+  return importPickedAsset({ fileStorage, mediaProcessor }, asset, { id: generateId() })
+}
+
 function importPictures(services, workerPool, dishKey, { daysAgo, pictureCount = 1 }) {
   const size = daysAgo < RECENT_DAY_COUNT ? RECENT_PICTURE_SIZE : OLDER_PICTURE_SIZE
   const imports = Array.from({ length: pictureCount }, async (_, pictureIndex) => {
-    const blob = await workerPool.drawPicture({ dishKey, seed: daysAgo, pictureIndex, size })
-    const asset = { uri: URL.createObjectURL(blob), kind: 'photo', bytes: blob.size, durationSec: null, takenOn: null }
-    return importPickedAsset(services, asset, { id: services.generateId() })
+    const picture = await workerPool.drawPicture({ dishKey, seed: daysAgo, pictureIndex, size })
+    return importPicture(services, picture)
   })
   return Promise.all(imports)
 }

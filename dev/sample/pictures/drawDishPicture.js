@@ -14,7 +14,8 @@ import { Random } from './Random'
 import { renderScene } from './renderScene'
 import { Scene } from './Scene'
 
-const JPEG_QUALITY = 0.95
+const JPEG_QUALITY = 0.9
+const THUMBNAIL_SIZE = 320
 const DRAW_FUNCTIONS = {
   curry: drawCurry,
   gyoza: drawGyoza,
@@ -36,7 +37,19 @@ const CAMERAS = [
   { x: -12, y: 12, angle: -1.1, zoom: 1.25 },
 ]
 
-/** Resolves to a square JPEG blob. `seed` selects the arrangement, and `pictureIndex` one of `CAMERAS`. */
+const createContext = size => new OffscreenCanvas(size, size).getContext('2d', { willReadFrequently: true })
+
+async function encodeJpeg(sourceCanvas, size) {
+  const context = createContext(size)
+  context.imageSmoothingQuality = 'medium'
+  context.drawImage(sourceCanvas, 0, 0, size, size)
+  return { blob: await context.canvas.convertToBlob({ type: 'image/jpeg', quality: JPEG_QUALITY }), size }
+}
+
+/**
+ * Resolves to a square picture and its thumbnail, each as `{ blob, size }`. `seed` selects the tableware and the
+ * arrangement, and `pictureIndex` one of `CAMERAS`.
+ */
 export async function drawDishPicture({ dishKey, seed, pictureIndex, size }) {
   const random = new Random(seed)
   const camera = CAMERAS[pictureIndex]
@@ -48,7 +61,8 @@ export async function drawDishPicture({ dishKey, seed, pictureIndex, size }) {
   })
   DRAW_FUNCTIONS[dishKey](scene)
 
-  const canvas = new OffscreenCanvas(size, size)
-  canvas.getContext('2d', { willReadFrequently: true }).putImageData(renderScene(scene), 0, 0)
-  return canvas.convertToBlob({ type: 'image/jpeg', quality: JPEG_QUALITY })
+  const context = createContext(size)
+  const { canvas } = context
+  context.putImageData(renderScene(scene), 0, 0)
+  return { full: await encodeJpeg(canvas, size), thumbnail: await encodeJpeg(canvas, THUMBNAIL_SIZE) }
 }
