@@ -1,8 +1,6 @@
 import { foldDishName } from '../domain/search'
 import { selectDishPage, selectDishSummaries } from './dishSummaries'
 
-const FOLDED_NAME_OF_DISH_SQL = '(SELECT foldedName FROM dishes WHERE id = ?)'
-
 /** Queries over entries that share a folded name, which count as one dish. */
 export class DishHistoryRepository {
   constructor({ database }) {
@@ -32,24 +30,20 @@ export class DishHistoryRepository {
     return dishes.sort((first, second) => getMatchScore(second) - getMatchScore(first))
   }
 
-  /** Resolves to the number of live entries that have the name of entry `dishId`, including that entry. */
-  async countEntries(dishId) {
-    const row = await this.database.read(session =>
-      session.selectRow(`SELECT entryCount FROM dishNameIndex WHERE foldedName = ${FOLDED_NAME_OF_DISH_SQL}`, [dishId]),
-    )
-    return row?.entryCount ?? 0
-  }
-
-  /**
-   * Resolves to a page of the other entries that have the name of entry `dishId`.
-   * @param {import('./dishSummaries').PageRequest} pageRequest
-   */
-  listOtherEntries(dishId, pageRequest) {
-    const source = {
-      sql: `SELECT id, cookedOn, createdAt FROM dishes
-            WHERE foldedName = ${FOLDED_NAME_OF_DISH_SQL} AND deletedAt IS NULL AND id <> ?`,
-      parameters: [dishId, dishId],
-    }
-    return this.database.read(session => selectDishPage(session, source, pageRequest))
+  /** Resolves to the latest `limit` of the other entries that have the name of entry `dishId`, and their total count. */
+  listOtherEntries(dishId, limit) {
+    return this.database.read(async session => {
+      const name = await session.selectRow(
+        `SELECT foldedName, entryCount FROM dishes CROSS JOIN dishNameIndex USING (foldedName)
+         WHERE id = ? AND deletedAt IS NULL`,
+        [dishId],
+      )
+      if (!name) return { dishes: [], totalCount: 0 }
+      const source = {
+        sql: 'SELECT id, cookedOn, createdAt FROM dishes WHERE foldedName = ? AND deletedAt IS NULL AND id <> ?',
+        parameters: [name.foldedName, dishId],
+      }
+      return { dishes: await selectDishPage(session, source, { limit }), totalCount: name.entryCount - 1 }
+    })
   }
 }
