@@ -36,31 +36,36 @@ function importPictures(services, workerPool, dishKey, { daysAgo, pictureCount =
   return Promise.all(imports)
 }
 
-/** Saves the sample journal in the system language, with dates relative to today. */
-export async function seedSampleJournal(services) {
+/** Starts every picture's import, and returns one promise of a `DishInput` for each entry. */
+function buildDishInputs(services, workerPool) {
   const text = TEXT_BY_LANGUAGE[new SettingsStore(services).language]
   const today = toCalendarDate(services.clock.now())
-  const database = new Database(services.openSqlConnection)
-  const dishRepository = new DishRepository({ database, ...services })
+  return Object.entries(SAMPLE_DISHES).flatMap(([dishKey, { entries, linkUrls = [] }]) =>
+    entries.map(async (entry, entryIndex) => ({
+      id: services.generateId(),
+      name: text.dishes[dishKey].name,
+      cookedOn: addCalendarDays(today, -entry.daysAgo),
+      rating: entry.rating,
+      notes: text.dishes[dishKey].notes[entryIndex],
+      tagNames: entry.tags.map(tagKey => text.tags[tagKey]),
+      linkUrls,
+      media: await importPictures(services, workerPool, dishKey, entry),
+    })),
+  )
+}
 
-  await database.open()
+/** Saves the sample journal in the system language, with dates relative to today. */
+export async function seedSampleJournal(services) {
+  const database = new Database(services.openSqlConnection)
   const workerPool = new PictureWorkerPool()
   try {
-    const saves = Object.entries(SAMPLE_DISHES).flatMap(([dishKey, { entries, linkUrls = [] }]) =>
-      entries.map(async (entry, entryIndex) =>
-        dishRepository.saveDish({
-          id: services.generateId(),
-          name: text.dishes[dishKey].name,
-          cookedOn: addCalendarDays(today, -entry.daysAgo),
-          rating: entry.rating,
-          notes: text.dishes[dishKey].notes[entryIndex],
-          tagNames: entry.tags.map(tagKey => text.tags[tagKey]),
-          linkUrls,
-          media: await importPictures(services, workerPool, dishKey, entry),
-        }),
-      ),
-    )
-    await Promise.all(saves)
+    const dishInputs = buildDishInputs(services, workerPool)
+    await database.open()
+    // A commit is slow in a browser, so all saves share one transaction.
+    await database.write(async session => {
+      const dishRepository = new DishRepository({ ...services, database: { write: callback => callback(session) } })
+      for (const dishInput of dishInputs) await dishRepository.saveDish(await dishInput)
+    })
   } finally {
     workerPool.terminateWorkers()
     await database.close()
