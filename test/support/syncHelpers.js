@@ -12,11 +12,15 @@ export function createSignedOutDevice(backend, options) {
   return createTestDevice({ ...options, createCloud: backend.createCloud })
 }
 
+export async function submitSignInCode({ accountStore }, backend, email = DEFAULT_EMAIL) {
+  await accountStore.requestSignInCode(email)
+  await accountStore.signInWithCode(email, await backend.getLastSignInCode(email))
+}
+
 /** Signs in with the mailed code, answers the merge choice if it is offered, and waits for the first sync. */
 export async function signInDevice(device, backend, { email = DEFAULT_EMAIL, shouldMerge = true } = {}) {
   const { accountStore, syncStore } = device
-  await accountStore.requestSignInCode(email)
-  await accountStore.signInWithCode(email, backend.getLastSignInCode(email))
+  await submitSignInCode(device, backend, email)
   if (accountStore.isMergeChoicePending) await accountStore.resolveMergeChoice({ shouldMerge })
   await syncStore.syncNow()
 }

@@ -1,0 +1,103 @@
+import { when } from 'mobx'
+
+import { ALL_REQUESTS } from '../fakes/FakeNetwork'
+import { addDish, createMediaItem, listDishNames } from '../support/builders'
+import { createSyncedPair, signInDevice, syncDevices } from '../support/syncHelpers'
+import { restartDevice } from '../support/testDevice'
+
+let backend, deviceA, deviceB, uid, accountStore, cloud
+
+beforeEach(async () => {
+  ;({ backend, deviceA, deviceB, uid } = await createSyncedPair())
+  accountStore = deviceB.accountStore
+  cloud = deviceB.services.cloud
+  await addDish(deviceA, { media: [await createMediaItem(deviceA, { id: 'photo' })] })
+  await syncDevices(deviceA, deviceB)
+})
+
+test.each([
+  [true, ['Curry']],
+  [false, []],
+])('deleting the account with shouldKeepCopy %s signs out and leaves the dishes %j', async (shouldKeepCopy, names) => {
+  await accountStore.deleteAccount({ shouldKeepCopy })
+
+  expect([backend.isAccountDeleted(uid), accountStore.isSignedIn, accountStore.signOutReason]).toEqual([
+    true,
+    false,
+    null,
+  ])
+  expect(await listDishNames(deviceB)).toEqual(names)
+})
+
+test('a kept copy can be merged, with its files, into a new account of the same address', async () => {
+  await accountStore.deleteAccount({ shouldKeepCopy: true })
+
+  await signInDevice(deviceB, backend)
+
+  expect(backend.listMediaKeys(accountStore.accountId)).toEqual(['photo.full', 'photo.thumbnail'])
+})
+
+test('the account is not deleted while a file of the kept copy cannot be downloaded', async () => {
+  cloud.network.failRequests('download')
+
+  expect(await accountStore.deleteAccount({ shouldKeepCopy: true })).toEqual({ status: 'downloadsFailed', count: 1 })
+  expect(backend.isAccountDeleted(uid)).toBe(false)
+})
+
+test('the account is not deleted while the records of the kept copy cannot be pulled', async () => {
+  cloud.network.failRequests('getRevisionCounter')
+
+  await expect(accountStore.deleteAccount({ shouldKeepCopy: true })).rejects.toMatchObject({ code: 'unreachable' })
+  expect(backend.isAccountDeleted(uid)).toBe(false)
+})
+
+test('after a failed deletion the journal is intact and still syncs', async () => {
+  cloud.network.failRequests('deleteAccount')
+
+  await expect(accountStore.deleteAccount({ shouldKeepCopy: false })).rejects.toMatchObject({ code: 'unreachable' })
+
+  expect([await listDishNames(deviceB), await deviceB.syncStore.syncNow()]).toEqual([['Curry'], true])
+})
+
+test('a deletion is not reported as done when the session ended before it', async () => {
+  cloud.network.failRequests(ALL_REQUESTS, 'unauthenticated')
+
+  await expect(accountStore.deleteAccount({ shouldKeepCopy: true })).rejects.toMatchObject({ code: 'unauthenticated' })
+})
+
+describe('an account deleted on another device', () => {
+  beforeEach(() => deviceA.accountStore.deleteAccount({ shouldKeepCopy: true }))
+
+  test('signs this device out at its next sync, says why and keeps its journal', async () => {
+    await deviceB.syncStore.syncNow()
+
+    expect([accountStore.isSignedIn, accountStore.signOutReason]).toEqual([false, 'accountDeleted'])
+    expect(await listDishNames(deviceB)).toEqual(['Curry'])
+  })
+
+  test('is recognized when auth drops the session without a reason', async () => {
+    await cloud.auth.signOut()
+
+    await when(() => accountStore.signOutReason === 'accountDeleted' && !accountStore.isSignedIn)
+
+    expect(await listDishNames(deviceB)).toEqual(['Curry'])
+  })
+
+  test('is still the reason after a restart', async () => {
+    await deviceB.syncStore.syncNow()
+
+    expect((await restartDevice(deviceB)).accountStore.signOutReason).toBe('accountDeleted')
+  })
+})
+
+test('a revoked session signs out, and the pending changes sync at the next sign-in', async () => {
+  await addDish(deviceB)
+  cloud.network.failRequests('pushRecords', 'unauthenticated')
+  await deviceB.syncStore.syncNow()
+  expect([accountStore.isSignedIn, accountStore.signOutReason]).toEqual([false, 'sessionExpired'])
+  cloud.network.clearFaults()
+
+  await signInDevice(deviceB, backend)
+
+  expect([backend.listRecords(uid, 'dishes').length, accountStore.signOutReason]).toEqual([2, null])
+})

@@ -1,0 +1,122 @@
+import { getRecord } from '../../app/database/recordQueries'
+import { MEDIA_DIRECTORY } from '../../app/domain/mediaPaths'
+import { addDish, createMediaItem, editDish, listDishNames } from '../support/builders'
+import { createSyncedPair, downloadContent, shiftClock, syncDevices } from '../support/syncHelpers'
+import { createTestDevice } from '../support/testDevice'
+
+const DAY_MS = 86_400_000
+
+function readRow(device, entity, id) {
+  return device.database.read(session => getRecord(session, entity, id))
+}
+
+test.each([
+  [29, 'Secret'],
+  [30, null],
+])('signed out, %i days after a deletion the stored notes are %s', async (dayCount, expectedNotes) => {
+  const device = await createTestDevice()
+  const dish = await addDish(device, { notes: 'Secret' })
+  await device.dishRepository.deleteDish(dish.id)
+
+  await device.services.clock.advanceTime(dayCount * DAY_MS)
+
+  expect(await readRow(device, 'dishes', dish.id)).toMatchObject({ notes: expectedNotes })
+})
+
+describe('a dish that device A deleted', () => {
+  let backend, deviceA, deviceB, uid, dish
+
+  beforeEach(async () => {
+    ;({ backend, deviceA, deviceB, uid } = await createSyncedPair())
+    dish = await addDish(deviceB, { media: [await createMediaItem(deviceB, { content: 'curry photo' })] })
+    await syncDevices(deviceB, deviceA)
+    shiftClock(deviceA, DAY_MS)
+    await deviceA.dishRepository.deleteDish(dish.id)
+  })
+
+  async function purgeAfter31Days() {
+    await syncDevices(deviceA)
+    await deviceA.services.clock.advanceTime(31 * DAY_MS)
+    await backend.clock.advanceTime(31 * DAY_MS)
+    backend.purgeDeletedRecords()
+  }
+
+  test('is deleted with its file on a device that receives only the tombstones', async () => {
+    await purgeAfter31Days()
+
+    await syncDevices(deviceB)
+
+    expect(await listDishNames(deviceB)).toEqual([])
+    expect(await deviceB.services.fileStorage.listFileNames(MEDIA_DIRECTORY)).toEqual([])
+  })
+
+  test('stays deleted when an earlier edit is pushed after the purge', async () => {
+    await editDish(deviceB, dish.id, { rating: 5 })
+    await purgeAfter31Days()
+
+    await syncDevices(deviceB, deviceA)
+
+    expect([await listDishNames(deviceA), await listDishNames(deviceB)]).toEqual([[], []])
+  })
+
+  test.each([
+    ['arrives', network => network.clearFaults()],
+    ['is lost', network => network.loseReplies('pushRecords')],
+  ])('gets its purged file back from a later edit when the reply to the push %s', async (_name, prepareNetwork) => {
+    const { network } = deviceB.services.cloud
+    await purgeAfter31Days()
+    shiftClock(deviceB, 32 * DAY_MS)
+    await editDish(deviceB, dish.id, { rating: 5 })
+
+    prepareNetwork(network)
+    await deviceB.syncStore.syncNow()
+    network.clearFaults()
+    await syncDevices(deviceB, deviceA)
+
+    expect(await downloadContent(deviceA, dish.media[0])).toBe('curry photo')
+  })
+
+  test('is pushed as a tombstone if the device purged it while offline', async () => {
+    await deviceA.services.connectivity.setOnline(false)
+    await deviceA.services.clock.advanceTime(31 * DAY_MS)
+
+    await deviceA.services.connectivity.setOnline(true)
+
+    expect(backend.listRecords(uid, 'dishes').map(Object.keys)).toEqual([['id', 'updatedAt', 'deletedAt']])
+  })
+
+  describe('after device B added a photo to it', () => {
+    let photo
+
+    beforeEach(async () => {
+      photo = await createMediaItem(deviceB)
+      await editDish(deviceB, dish.id, { media: [photo] })
+      await syncDevices(deviceA, deviceB)
+    })
+
+    test('leaves nothing pending', () => {
+      expect(deviceB.syncStore.status).toBe('synced')
+    })
+
+    test.each([
+      ['a sync', () => syncDevices(deviceB)],
+      ['a sign-out', () => deviceB.accountStore.signOut({ shouldKeepCopy: true, shouldSkipChecks: true })],
+    ])('loses that photo and its file after 30 days and %s', async (_name, prepareDevice) => {
+      shiftClock(deviceB, 31 * DAY_MS)
+      await prepareDevice()
+
+      await deviceB.services.clock.advanceTime(0)
+
+      expect(await readRow(deviceB, 'media', photo.id)).toMatchObject({ dishId: null, deletedAt: expect.any(Number) })
+      expect(await deviceB.services.fileStorage.listFileNames(MEDIA_DIRECTORY)).toEqual([])
+    })
+
+    test('keeps that photo while the device cannot know whether the dish was revived', async () => {
+      await deviceB.services.connectivity.setOnline(false)
+
+      await deviceB.services.clock.advanceTime(60 * DAY_MS)
+
+      expect(await deviceB.mediaLibrary.findLocalUri(photo, 'full')).not.toBeNull()
+    })
+  })
+})
