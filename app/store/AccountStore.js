@@ -3,6 +3,7 @@ import { action, makeObservable, observable } from 'mobx'
 
 import { AccountRepository } from '../database/AccountRepository'
 import { CloudError } from '../domain/cloudError'
+import { PendingChangeCounter } from '../sync/PendingChangeCounter'
 
 const SIGN_OUT_REASON_KEY = 'signOutReason'
 const SIGN_OUT_REASONS_BY_ERROR_CODE = { accountDeleted: 'accountDeleted', unauthenticated: 'sessionExpired' }
@@ -113,7 +114,7 @@ export class AccountStore {
   async signOut({ shouldKeepCopy, shouldSkipChecks = false, onProgress, signal }) {
     if (!shouldSkipChecks) {
       await waitUnlessAborted(shouldKeepCopy ? this.syncStore.syncRecords() : this.syncStore.syncNow(), signal)
-      const obstacle = shouldKeepCopy ? await this.#downloadCopy({ onProgress, signal }) : this.#findPendingChanges()
+      const obstacle = await (shouldKeepCopy ? this.#downloadCopy({ onProgress, signal }) : this.#findPendingChanges())
       if (signal?.aborted) return { status: 'cancelled' }
       if (obstacle) return obstacle
     }
@@ -163,10 +164,10 @@ export class AccountStore {
     ]
   }
 
+  /** The two disagree after `Auth` ends a session, or after a kill between the steps of a sign-in or a sign-out. */
   async #reconcileWithAuth() {
     if ((this.#authUser?.uid ?? null) === this.accountId) return
     if (this.isSignedIn) await this.#changeAccount(() => this.#forceSignOut('sessionExpired'))
-    // The app was killed between the two steps of a sign-in or a sign-out.
     else await this.auth.signOut()
   }
 
@@ -204,8 +205,10 @@ export class AccountStore {
     return failedCount > 0 ? { status: 'downloadsFailed', count: failedCount } : null
   }
 
-  #findPendingChanges() {
-    const { pendingCount } = this.syncStore
+  /** Counts afresh, because `syncStore.pendingCount` is 0 while the merge choice is pending. */
+  async #findPendingChanges() {
+    const counter = new PendingChangeCounter({ database: this.database, accountId: this.accountId })
+    const { pendingCount } = await counter.countChanges(null)
     return pendingCount > 0 ? { status: 'changesPending', count: pendingCount } : null
   }
 

@@ -148,6 +148,15 @@ describe('removing the copy', () => {
     expect(accountStore.isSignedIn).toBe(true)
   })
 
+  test('gives the count of unsent changes also while the merge choice is pending', async () => {
+    await accountStore.signOut({ shouldKeepCopy: true })
+    await editDish(deviceB, dish.id, { name: 'Edited' })
+    await addDish(deviceB, { name: 'Not in the account' })
+    await submitSignInCode(deviceB, backend)
+
+    expect(await accountStore.signOut({ shouldKeepCopy: false })).toEqual({ status: 'changesPending', count: 1 })
+  })
+
   test('the whole journal returns at the next sign-in, without the discarded changes', async () => {
     await deviceB.dishRepository.deleteDish(dish.id)
     await accountStore.signOut({ shouldKeepCopy: false, shouldSkipChecks: true })
