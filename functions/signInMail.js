@@ -6,8 +6,8 @@ function buildEnglishMail(code) {
     text: [
       'Enter this code in Okawari to sign in:',
       code,
-      `It works once, for ${CODE_LIFETIME_MINUTES} minutes. Don’t share it with anyone.`,
-      'If you didn’t ask for a code, you can ignore this e-mail.',
+      `It works once, for ${CODE_LIFETIME_MINUTES} minutes. Do not share it with anyone.`,
+      'If you did not ask for a code, you can ignore this e-mail.',
     ].join('\n\n'),
   }
 }

@@ -15,14 +15,9 @@ import {
 
 import { CloudError } from '../domain/cloudError'
 import { groupByKey, splitIntoChunks } from '../domain/collections'
-import { RECORD_SCHEMAS, TOMBSTONE_SCHEMAS } from '../domain/records'
+import { parseSyncedRecord } from '../domain/tombstones'
 
 const MAX_IN_FILTER_SIZE = 30
-
-/** Returns the record or tombstone in a document's `fields`, without the server's fields, or `null` if it is invalid. */
-function parseRecord(entity, fields) {
-  return RECORD_SCHEMAS[entity].safeParse(fields).data ?? TOMBSTONE_SCHEMAS[entity].safeParse(fields).data ?? null
-}
 
 function readRevisionCounter(snapshot) {
   return snapshot.get('revisionCounter') ?? 0
@@ -33,7 +28,7 @@ function getPushResult({ entity, record }, storedFields) {
   if (record.updatedAt > storedFields.updatedAt) {
     return { isWritten: true, hasReplacedDeletion: record.deletedAt === null && storedFields.deletedAt !== null }
   }
-  const storedRecord = parseRecord(entity, storedFields)
+  const storedRecord = parseSyncedRecord(entity, storedFields)
   if (!storedRecord) throw new CloudError('refused', `The server's newer version of ${entity}/${record.id} is invalid`)
   return { isWritten: false, record: storedRecord }
 }
@@ -46,9 +41,15 @@ export class FirestoreRecordStore {
   }
 
   pushRecords(uid, items) {
-    return this.client.runUserRequest(() =>
-      runTransaction(this.firestore, transaction => this.#writeNewerRecords(transaction, uid, items)),
-    )
+    return this.client.runUserRequest(async ({ signal }) => {
+      try {
+        return await this.#runPushTransaction(uid, items, signal)
+      } catch (error) {
+        if (error.code !== 'permission-denied') throw error
+        // The rules deny a record that another device replaced after it was read, and the SDK does not retry a denial.
+        return this.#runPushTransaction(uid, items, signal)
+      }
+    })
   }
 
   async getRevisionCounter(uid) {
@@ -67,9 +68,16 @@ export class FirestoreRecordStore {
     )
     const { docs } = await this.client.runUserRequest(() => getDocs(pageQuery))
     return {
-      records: docs.map(snapshot => parseRecord(entity, snapshot.data())).filter(record => record !== null),
+      records: docs.map(snapshot => parseSyncedRecord(entity, snapshot.data())).filter(record => record !== null),
       nextPageToken: docs.length === pageSize ? docs.at(-1) : null,
     }
+  }
+
+  #runPushTransaction(uid, items, signal) {
+    return runTransaction(this.firestore, async transaction => {
+      if (signal.aborted) throw new CloudError('unreachable', 'Transaction not retried after its timeout')
+      return this.#writeNewerRecords(transaction, uid, items)
+    })
   }
 
   async #writeNewerRecords(transaction, uid, items) {
