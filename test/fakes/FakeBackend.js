@@ -132,7 +132,9 @@ export class FakeBackend {
     const storeFile = (localUri, key) => {
       const filePath = getFilePath(key)
       const content = fs.readFileSync(fileURLToPath(localUri))
-      if (content.length > MAX_STORED_FILE_BYTES) throw new CloudError('refused', `${key} has ${content.length} bytes`)
+      if (content.length === 0 || content.length > MAX_STORED_FILE_BYTES) {
+        throw new CloudError('refused', `${key} has ${content.length} bytes`)
+      }
       fs.mkdirSync(path.dirname(filePath), { recursive: true })
       fs.writeFileSync(filePath, content)
     }

@@ -1,0 +1,109 @@
+import { ENTITIES } from '../../app/domain/records'
+import { HOUR_MS } from '../../functions/durations'
+import {
+  buildItem,
+  buildRecord,
+  expectCloudError,
+  expectEveryRequestToFail,
+  pullRecords,
+  pushItems,
+  uploadContent,
+} from '../contracts/cloudHelpers'
+import { listObjectNames, putObject } from './servers/s3Server'
+import { adminAuth, listDocumentPaths, markAccountDeleted } from './support/admin'
+import { createSignedInCloud, restartCloud, revokeSessions, waitForStoredUser } from './support/clients'
+
+afterEach(() => jest.restoreAllMocks())
+
+async function createAccountWithData() {
+  const cloud = await createSignedInCloud()
+  const items = ENTITIES.map(entity => buildItem(entity))
+  await pushItems(cloud, items)
+  await uploadContent(cloud, 'media-1.full')
+  return cloud
+}
+
+test('leaves no document, object or Auth user but the accountDeletions document', async () => {
+  const { auth, uid } = await createAccountWithData()
+
+  await auth.deleteAccount()
+
+  // The rate limit of a network address belongs to no account.
+  expect(await listDocumentPaths()).toEqual([`accountDeletions/${uid}`, expect.stringMatching(/^signInCallers\//)])
+  expect(await listObjectNames(uid)).toEqual([])
+  await expect(adminAuth.getUser(uid)).rejects.toMatchObject({ code: 'auth/user-not-found' })
+})
+
+test('deletes more objects than one listing returns', async () => {
+  const { auth, uid } = await createSignedInCloud()
+  await Promise.all(Array.from({ length: 120 }, (_, index) => putObject(`users/${uid}/media-${index}.full`, 'content')))
+
+  await auth.deleteAccount()
+
+  expect(await listObjectNames(uid)).toEqual([])
+})
+
+test('leaves other accounts as they are', async () => {
+  const otherCloud = await createAccountWithData()
+  const cloud = await createAccountWithData()
+
+  await cloud.auth.deleteAccount()
+
+  expect(await pullRecords(otherCloud, 'dishes')).toEqual([buildRecord('dishes')])
+  expect(await listObjectNames(otherCloud.uid)).toEqual(['media-1.full'])
+})
+
+test('is refused for a revoked session', async () => {
+  const { auth, uid } = await createAccountWithData()
+  await revokeSessions(uid)
+
+  await expectCloudError(auth.deleteAccount(), 'unauthenticated')
+
+  expect(await listObjectNames(uid)).toEqual(['media-1.full'])
+})
+
+test('closes the account from its first step on', async () => {
+  const cloud = await createAccountWithData()
+
+  await markAccountDeleted(cloud.uid)
+
+  await expectEveryRequestToFail(cloud, 'accountDeleted')
+})
+
+test('is finished by a retry after an interruption', async () => {
+  const { auth, uid } = await createAccountWithData()
+  await markAccountDeleted(uid)
+
+  await auth.deleteAccount()
+
+  expect(await listObjectNames(uid)).toEqual([])
+})
+
+test('is finished by a sign-in after an interruption, which starts an empty account', async () => {
+  const { uid, email } = await createAccountWithData()
+  await markAccountDeleted(uid)
+
+  const newCloud = await createSignedInCloud(email)
+
+  expect(await pullRecords(newCloud, 'dishes')).toEqual([])
+  expect(await listObjectNames(uid)).toEqual([])
+})
+
+test('is reported to a device whose token refresh finds the user gone', async () => {
+  const cloud = await createSignedInCloud()
+  await (await createSignedInCloud(cloud.email)).auth.deleteAccount()
+
+  jest.spyOn(Date, 'now').mockReturnValue(Date.now() + 2 * HOUR_MS)
+
+  await expect(cloud.recordStore.getRevisionCounter(cloud.uid)).rejects.toMatchObject({
+    code: 'accountDeleted',
+    cause: { code: 'unauthenticated' },
+  })
+})
+
+test('ends the stored session of a device that starts afterwards', async () => {
+  const cloud = await createSignedInCloud()
+  await (await createSignedInCloud(cloud.email)).auth.deleteAccount()
+
+  expect(await waitForStoredUser(await restartCloud(cloud))).toBeNull()
+})

@@ -1,0 +1,79 @@
+import { createUserWithEmailAndPassword } from 'firebase/auth'
+
+import { MAX_STORED_FILE_BYTES } from '../../app/domain/limits'
+import { downloadBytes, expectCloudError, uploadContent } from '../contracts/cloudHelpers'
+import { createCloud, createSignedInCloud, FUNCTIONS_URL, generateEmail, revokeSessions } from './support/clients'
+
+const KEY = 'media-1.full'
+
+let cloud
+let idToken
+
+beforeEach(async () => {
+  cloud = await createSignedInCloud()
+  idToken = await cloud.firebaseAuth.currentUser.getIdToken()
+})
+
+function sendMediaRequest({ method, mediaPath = KEY, token, body = method === 'PUT' ? 'new content' : undefined }) {
+  const headers = { 'Content-Type': 'application/octet-stream', ...(token && { Authorization: `Bearer ${token}` }) }
+  return fetch(`${FUNCTIONS_URL}/media/${mediaPath}`, { method, headers, body })
+}
+
+async function expectStatusOfEveryMethod(request, expectedStatus) {
+  for (const method of ['GET', 'PUT', 'DELETE']) {
+    const { status } = await sendMediaRequest({ ...request, method })
+    expect({ method, status }).toEqual({ method, status: expectedStatus })
+  }
+}
+
+test.each([
+  ['missing', null],
+  ['malformed', 'not-a-token'],
+])('refuses a %s token', async (_, token) => {
+  await expectStatusOfEveryMethod({ token }, 401)
+})
+
+test('refuses a revoked token, which the client reports as unauthenticated', async () => {
+  await revokeSessions(cloud.uid)
+
+  await expectStatusOfEveryMethod({ token: idToken }, 401)
+  await expectCloudError(uploadContent(cloud, KEY), 'unauthenticated')
+})
+
+test('refuses a token that does not come from a sign-in by code', async () => {
+  const { user } = await createUserWithEmailAndPassword(createCloud().firebaseAuth, generateEmail(), 'password')
+
+  await expectStatusOfEveryMethod({ token: await user.getIdToken() }, 401)
+})
+
+test("refuses another user's key", async () => {
+  const otherCloud = await createSignedInCloud()
+  await uploadContent(otherCloud, KEY, 'private content')
+
+  for (const mediaPath of [`users/${otherCloud.uid}/${KEY}`, encodeURIComponent(`../${otherCloud.uid}/${KEY}`)]) {
+    await expectStatusOfEveryMethod({ mediaPath, token: idToken }, 400)
+  }
+
+  expect(String(await downloadBytes(otherCloud, KEY))).toBe('private content')
+})
+
+test('refuses an oversized body, and names the limit', async () => {
+  const body = Buffer.alloc(MAX_STORED_FILE_BYTES + 1)
+
+  const response = await sendMediaRequest({ method: 'PUT', token: idToken, body })
+
+  expect(response.status).toBe(413)
+  expect(await response.text()).toContain(`at most ${MAX_STORED_FILE_BYTES} bytes`)
+})
+
+test('refuses other methods', async () => {
+  expect((await sendMediaRequest({ method: 'POST', token: idToken })).status).toBe(405)
+})
+
+test('forbids caching a downloaded file', async () => {
+  await uploadContent(cloud, KEY)
+
+  const response = await sendMediaRequest({ method: 'GET', token: idToken })
+
+  expect([response.status, response.headers.get('Cache-Control')]).toEqual([200, 'no-store'])
+})
