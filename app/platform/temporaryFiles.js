@@ -1,15 +1,16 @@
-import { Directory, File, Paths } from 'expo-file-system'
+import { File, Paths } from 'expo-file-system'
 
-function isTemporaryUri(uri) {
-  // On iOS the video compressor and the document picker write to tmp/, and /var is a symbolic link to /private/var.
-  const temporaryDirectories = [Paths.cache, new Directory(Paths.document.parentDirectory, 'tmp')]
-  const resolveLink = fileUri => fileUri.replace('file:///private/', 'file:///')
-  return temporaryDirectories.some(directory => resolveLink(uri).startsWith(resolveLink(directory.uri)))
+// On iOS, /var is a symbolic link to /private/var, and native modules return either form.
+const normalizeUri = uri => uri.replace('file:///private/', 'file:///')
+
+function isTemporaryFile(file) {
+  // On iOS, the video compressor and the document picker write to tmp/ and not to the cache.
+  const directoryUris = [Paths.cache.uri, Paths.join(Paths.document, '../tmp/')]
+  return directoryUris.some(directoryUri => normalizeUri(file.uri).startsWith(normalizeUri(directoryUri)))
 }
 
 /** Accepts a missing file, and ignores a `uri` outside the app's temporary directories. */
 export async function deleteTemporaryFile(uri) {
-  if (!isTemporaryUri(uri)) return
   const file = new File(uri)
-  if (file.exists) file.delete()
+  if (isTemporaryFile(file) && file.exists) file.delete()
 }

@@ -1,0 +1,29 @@
+import { expect, test } from './fixtures'
+
+test('keeps the sample journal and its photos across a reload', async ({ page }) => {
+  const firstRow = page.getByTestId('dish-row').first()
+  await page.goto('/')
+  await expect(firstRow).toBeVisible()
+
+  await page.reload()
+
+  await expect(firstRow.locator('img')).not.toHaveJSProperty('naturalWidth', 0)
+})
+
+test('loads the sample journal at the first start only', async ({ page }) => {
+  await page.goto('/?journal=empty')
+  await expect(page.getByText('No dishes yet')).toBeVisible()
+
+  await page.goto('/')
+
+  await expect(page.getByText('No dishes yet')).toBeVisible()
+})
+
+test('shows the app at the size of a phone in a desktop window', async ({ page }) => {
+  await page.setViewportSize({ width: 1280, height: 900 })
+
+  await page.goto('/?journal=empty')
+
+  await expect(page.frameLocator('iframe').getByText('No dishes yet')).toBeVisible()
+  expect(await page.locator('iframe').boundingBox()).toMatchObject({ width: 390, height: 844 })
+})
