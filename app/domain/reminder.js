@@ -1,0 +1,49 @@
+import { removeDuplicates } from './collections'
+
+// iOS keeps this many pending notifications, and silently drops the rest.
+export const MAX_SLOT_COUNT = 64
+
+/** ISO weekdays (1 is Monday) in display order. Calendars in both languages start on Sunday. */
+export const WEEKDAYS = [7, 1, 2, 3, 4, 5, 6]
+
+/**
+ * @typedef {{ id: string, time: string, weekdays: number[], enabled: boolean }} Reminder `time` is HH:mm.
+ * @typedef {{ weekday: number, hour: number, minute: number }} Slot The time of one weekly notification.
+ */
+
+/** @returns {Reminder} */
+export function createDefaultReminder(id) {
+  return { id, time: '19:30', weekdays: WEEKDAYS, enabled: true }
+}
+
+export function parseReminderTime(time) {
+  const [hour, minute] = time.split(':').map(Number)
+  return { hour, minute }
+}
+
+/** Returns HH:mm. An `hour` of 24, which the time picker can return, is midnight. */
+export function toReminderTime(hour, minute) {
+  return [hour % 24, minute].map(part => String(Math.trunc(part)).padStart(2, '0')).join(':')
+}
+
+function listEnabledSlots(reminders) {
+  return reminders
+    .filter(reminder => reminder.enabled)
+    .flatMap(({ time, weekdays }) => weekdays.map(weekday => ({ weekday, ...parseReminderTime(time) })))
+}
+
+/** @returns {Slot[]} Reminders that coincide, such as the same one created on two phones, share a slot. */
+export function listDistinctSlots(reminders) {
+  return removeDuplicates(listEnabledSlots(reminders), ({ weekday, hour, minute }) => `${weekday} ${hour}:${minute}`)
+}
+
+/**
+ * Returns why `reminder` cannot be saved among `storedReminders` (`noWeekday` or `tooManySlots`), or `null` if it can.
+ * A merge can exceed the limit, so an edit that adds no slot is always accepted.
+ */
+export function getReminderError(reminder, storedReminders) {
+  if (reminder.weekdays.length === 0) return 'noWeekday'
+  const otherReminders = storedReminders.filter(other => other.id !== reminder.id)
+  const allowedSlotCount = Math.max(MAX_SLOT_COUNT, listEnabledSlots(storedReminders).length)
+  return listEnabledSlots([reminder, ...otherReminders]).length > allowedSlotCount ? 'tooManySlots' : null
+}
