@@ -9,6 +9,15 @@ import { seedSampleJournal } from './sample/seedSampleJournal'
 
 const HAS_STARTED_KEY = 'preview.hasStarted'
 
+async function loadSampleJournal(services) {
+  const progressBar = document.createElement('progress')
+  progressBar.ariaLabel = 'Preparing the sample journal'
+  progressBar.style.cssText = 'position: fixed; inset: 0; margin: auto'
+  document.body.append(progressBar)
+  await seedSampleJournal(services)
+  progressBar.remove()
+}
+
 // `?journal=empty` skips the sample journal, and `?permissions=denied` denies the camera and notifications.
 async function startPreview() {
   const parameters = new URLSearchParams(window.location.search)
@@ -16,7 +25,7 @@ async function startPreview() {
 
   const isFirstStart = localStorage.getItem(HAS_STARTED_KEY) === null
   localStorage.setItem(HAS_STARTED_KEY, 'true')
-  if (isFirstStart && parameters.get('journal') !== 'empty') await seedSampleJournal(services)
+  if (isFirstStart && parameters.get('journal') !== 'empty') await loadSampleJournal(services)
 
   registerRootComponent(() => <App services={services} />)
 }

@@ -18,7 +18,7 @@ export function isDesktopWindow() {
   return window.innerWidth > MAX_PHONE_WIDTH_PX
 }
 
-/** Loads the page again in a phone-sized iframe. `Modal` and `Dimensions` use the window, so a narrow view would not do. */
+/** Loads the page again in a phone-sized iframe, because `Modal` and `Dimensions` use the size of the window. */
 export function showPhoneFrame() {
   const frame = document.createElement('iframe')
   frame.title = document.title

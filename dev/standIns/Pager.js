@@ -1,5 +1,25 @@
-import { Children, useImperativeHandle, useRef } from 'react'
+import { Children, useEffect, useImperativeHandle, useRef } from 'react'
 import { ScrollView, StyleSheet, View } from 'react-native'
+
+const MIN_SWIPE_PX = 40
+
+/** Makes a mouse drag turn the page, as touch and wheel already do. Returns the function that removes the listeners. */
+function enableMouseSwipe(element) {
+  const subscription = new AbortController()
+  const listen = (type, listener) =>
+    element.addEventListener(type, listener, { capture: true, signal: subscription.signal })
+  let startX = null
+  listen('dragstart', event => event.preventDefault())
+  listen('mousedown', event => (startX = event.clientX))
+  listen('click', event => {
+    const distance = startX === null ? 0 : startX - event.clientX
+    startX = null
+    if (Math.abs(distance) < MIN_SWIPE_PX) return
+    event.stopPropagation()
+    element.scrollBy({ left: Math.sign(distance) * element.clientWidth, behavior: 'smooth' })
+  })
+  return () => subscription.abort()
+}
 
 /** The `Pager` service as a scroll view that snaps to its pages. */
 export function Pager({ ref, children, style, testID, initialPage = 0, scrollEnabled = true, onPageSelected }) {
@@ -19,6 +39,10 @@ export function Pager({ ref, children, style, testID, initialPage = 0, scrollEna
     pageIndexRef.current = position
     onPageSelected?.({ nativeEvent: { position } })
   }
+
+  useEffect(() => {
+    if (scrollEnabled) return enableMouseSwipe(scrollViewRef.current.getScrollableNode())
+  }, [scrollEnabled])
 
   useImperativeHandle(ref, () => ({
     setPage: pageIndex => scrollToPage(pageIndex, true),

@@ -3,7 +3,7 @@ import { expect, test } from './fixtures'
 test('keeps the sample journal and its photos across a reload', async ({ page }) => {
   const firstRow = page.getByTestId('dish-row').first()
   await page.goto('/')
-  await expect(firstRow).toBeVisible()
+  await firstRow.waitFor()
 
   await page.reload()
 
@@ -26,4 +26,14 @@ test('shows the app at the size of a phone in a desktop window', async ({ page }
 
   await expect(page.frameLocator('iframe').getByText('No dishes yet')).toBeVisible()
   expect(await page.locator('iframe').boundingBox()).toMatchObject({ width: 390, height: 844 })
+})
+
+test('turns a page of the carousel on a mouse drag', async ({ page }) => {
+  await page.goto('/')
+  await page.getByTestId('dish-row').first().click()
+  const pager = page.getByTestId('media-pager')
+
+  await pager.dragTo(pager, { sourcePosition: { x: 300, y: 200 }, targetPosition: { x: 100, y: 200 } })
+
+  await expect(pager.getByLabel(/^Photo 2 of/)).toBeInViewport({ ratio: 1 })
 })
