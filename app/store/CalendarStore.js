@@ -1,1 +1,59 @@
-export class CalendarStore {}
+import { action, makeObservable, observable, reaction } from 'mobx'
+
+import { CalendarRepository } from '../database/CalendarRepository'
+import { getCalendarMonth } from '../domain/calendarDate'
+import { DishListQuery } from './DishListQuery'
+import { LiveQuery } from './LiveQuery'
+
+export const MAX_REPEAT_DISH_COUNT = 12
+export const MAX_ANNIVERSARY_DISH_COUNT = 10
+
+const affectsDishes = change => change.dishIds.size > 0
+
+export class CalendarStore {
+  /** `null` while the calendar follows today's month. */
+  selectedMonth = null
+
+  constructor({ database, dateStore }) {
+    this.database = database
+    this.dateStore = dateStore
+    this.repository = new CalendarRepository({ database })
+    makeObservable(this, { selectedMonth: observable, selectMonth: action.bound })
+
+    /** Its value is a `CalendarMonth`. It holds the previous month until the selected one has loaded. */
+    this.monthQuery = new LiveQuery(database, () => this.repository.getMonth(this.month), affectsDishes)
+    /** Its value is `{ hasDishes, dishesToRepeat, anniversaryDishes }`. */
+    this.overviewQuery = new LiveQuery(database, () => this.#loadOverview(), affectsDishes)
+    reaction(() => this.month, this.monthQuery.reload)
+    reaction(() => dateStore.today, this.overviewQuery.reload)
+  }
+
+  get currentMonth() {
+    return getCalendarMonth(this.dateStore.today)
+  }
+
+  get month() {
+    return this.selectedMonth ?? this.currentMonth
+  }
+
+  selectMonth(month) {
+    this.selectedMonth = month === this.currentMonth ? null : month
+  }
+
+  createDayQuery(cookedOn) {
+    return new DishListQuery(this.database, limit => this.repository.listDishesOfDay(cookedOn, limit))
+  }
+
+  createMonthlyCountsQuery(year) {
+    return new LiveQuery(this.database, () => this.repository.countDishesByMonth(year), affectsDishes)
+  }
+
+  async #loadOverview() {
+    const { today } = this.dateStore
+    return {
+      hasDishes: await this.repository.hasDishes(),
+      dishesToRepeat: await this.repository.listDishesToRepeat(today, MAX_REPEAT_DISH_COUNT),
+      anniversaryDishes: await this.repository.listAnniversaryDishes(today, MAX_ANNIVERSARY_DISH_COUNT),
+    }
+  }
+}

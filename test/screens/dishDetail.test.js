@@ -1,9 +1,12 @@
-import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native'
+import { act, fireEventAsync, screen, waitFor, within } from '@testing-library/react-native'
 import { StatusBar } from 'expo-status-bar'
 
 import { getMediaPath, MEDIA_VARIANTS } from '../../app/domain/mediaPaths'
+import { FakeBackend } from '../fakes/FakeBackend'
 import { addDish, createMediaItem, editDish, listDishNames } from '../support/builders'
-import { expectVisibleDishes, pressControl, renderApp } from '../support/renderApp'
+import { listStoredMediaFiles } from '../support/mediaFiles'
+import { enterText, expectVisibleDishes, pressControl, renderApp } from '../support/renderApp'
+import { createSignedInDevice, signInDevice, syncDevices } from '../support/syncHelpers'
 
 const DISH_ID = '00000000-0000-4000-8000-000000000001'
 
@@ -91,6 +94,24 @@ describe('Dish detail', () => {
 })
 
 describe('deleting a dish', () => {
+  test('acceptance: delete removes a dish from the Journal and Search, and its photos from storage', async () => {
+    const device = await openDishDetail({
+      mediaKinds: ['photo', 'photo'],
+      seed: seedDevice => addDish(seedDevice, { name: 'Curry udon' }),
+    })
+    expect(await listStoredMediaFiles(device.services)).toHaveLength(4)
+
+    await pressControl('Delete')
+    await pressControl('Delete dish')
+
+    await screen.findByText('Dish deleted')
+    expect(await listStoredMediaFiles(device.services)).toEqual([])
+    await expectVisibleDishes(['Curry udon'])
+    await pressControl('Search', 'tab')
+    await enterText('Search dishes', 'curry')
+    await expectVisibleDishes(['Curry udon'])
+  })
+
   test('keeps the dish when the confirmation is cancelled', async () => {
     const device = await openDishDetail()
 
@@ -133,7 +154,10 @@ describe('the carousel', () => {
     expect(await screen.findByRole('button', { name: 'Photo 1 of 1' })).toBeVisible()
   })
 
-  test.each(['photo', 'video'])('shows a placeholder for a %s whose files are missing', async kind => {
+  test.each([
+    ['photo', 'The full photo isn’t on this phone'],
+    ['video', 'The video isn’t on this phone'],
+  ])('shows a placeholder for a %s whose files are missing', async (kind, expectedText) => {
     await openDishDetail({
       mediaKinds: [kind],
       async seed({ services }, dish) {
@@ -142,7 +166,7 @@ describe('the carousel', () => {
       },
     })
 
-    expect(await screen.findByText(`This ${kind} isn’t on this phone`)).toBeVisible()
+    expect(await screen.findByText(expectedText)).toBeVisible()
   })
 
   test('shows a placeholder for a photo that cannot be decoded', async () => {
@@ -150,7 +174,7 @@ describe('the carousel', () => {
 
     await fireEventAsync(await screen.findByTestId('full-photo'), 'error', { nativeEvent: { error: 'Invalid JPEG' } })
 
-    expect(screen.getByText('This photo isn’t on this phone')).toBeVisible()
+    expect(screen.getByText('The full photo isn’t on this phone')).toBeVisible()
   })
 
   test('shows a placeholder for a video that cannot be decoded', async () => {
@@ -159,7 +183,7 @@ describe('the carousel', () => {
 
     await act(() => player.events.statusChange.emit({ status: 'error' }))
 
-    expect(screen.getByText('This video isn’t on this phone')).toBeVisible()
+    expect(screen.getByText('The video isn’t on this phone')).toBeVisible()
   })
 
   test.each([
@@ -225,5 +249,62 @@ describe('dish history', () => {
     await act(() => editDish(device, DISH_ID, { name: 'Stew' }))
 
     await waitFor(() => expect(screen.queryByText(/^Cooked/)).toBeNull())
+  })
+})
+
+describe('a dish from another phone', () => {
+  async function renderSecondPhone() {
+    const backend = new FakeBackend()
+    const firstDevice = await createSignedInDevice(backend)
+    await addDish(firstDevice, { id: DISH_ID, media: [await createMediaItem(firstDevice)] })
+    await syncDevices(firstDevice)
+    const secondDevice = await renderApp({
+      createCloud: backend.createCloud,
+      seed: device => signInDevice(device, backend),
+    })
+    return { firstDevice, secondDevice, network: secondDevice.services.cloud.network }
+  }
+
+  test('shows the thumbnail while the full photo downloads', async () => {
+    const { network } = await renderSecondPhone()
+    await screen.findByTestId('thumbnail-image')
+    let finishDownload
+    const downloadGate = new Promise(resolve => (finishDownload = resolve))
+    network.interceptRequests('download', handleRequest => downloadGate.then(handleRequest))
+
+    await pressControl(/^Curry/)
+    const page = within(await screen.findByRole('button', { name: 'Photo 1 of 1' }))
+
+    expect(await page.findByTestId('thumbnail-image')).toBeVisible()
+    expect(page.queryByTestId('full-photo')).toBeNull()
+    finishDownload()
+    expect(await page.findByTestId('full-photo')).toBeVisible()
+  })
+
+  test.each([
+    ['the carousel', [/^Curry/]],
+    ['the viewer', [/^Curry/, 'Photo 1 of 1']],
+  ])('retries a failed download in %s', async (_, controlNames) => {
+    const { network } = await renderSecondPhone()
+    network.failRequests('download')
+    for (const name of controlNames) await pressControl(name)
+    await screen.findByText('Couldn’t download this photo')
+    network.clearFaults()
+
+    await pressControl('Try again')
+
+    expect(await screen.findByTestId('full-photo')).toBeOnTheScreen()
+  })
+
+  test('says so when a pull deletes the open dish', async () => {
+    const { firstDevice, secondDevice } = await renderSecondPhone()
+    await pressControl(/^Curry/)
+    await screen.findByRole('heading', { name: 'Curry' })
+
+    await firstDevice.dishRepository.deleteDish(DISH_ID)
+    await act(() => syncDevices(firstDevice, secondDevice))
+
+    expect(await screen.findByText('This dish was deleted')).toBeVisible()
+    expect(screen.queryByRole('button', { name: 'Edit' })).toBeNull()
   })
 })

@@ -1,12 +1,11 @@
 import { observer } from 'mobx-react-lite'
 import { useMemo } from 'react'
-import { StyleSheet, View } from 'react-native'
 
 import { useStores, useTranslator } from '../../context/AppContext'
 import { useDishNavigation } from '../../hooks/useDishNavigation'
-import { SPACING } from '../../style/tokens'
 import { AppText } from '../core/AppText'
 import { Banner } from '../core/Banner'
+import { DishSection } from '../dish/DishSection'
 import { DishTileRow } from '../dish/DishTileRow'
 import { Stars } from '../dish/Stars'
 
@@ -34,10 +33,7 @@ export const DishHistory = observer(function DishHistory({ dishId }) {
   )
 
   return (
-    <View style={styles.section}>
-      <AppText role='heading' variant='heading'>
-        {t('detail.entryCount', { count: query.value.totalCount + 1 })}
-      </AppText>
+    <DishSection title={t('detail.entryCount', { count: query.value.totalCount + 1 })}>
       <DishTileRow
         dishes={query.value.dishes}
         tileWidth={TILE_SIZE}
@@ -47,10 +43,6 @@ export const DishHistory = observer(function DishHistory({ dishId }) {
         onPress={openDish}
         onEndReached={query.loadMore}
       />
-    </View>
+    </DishSection>
   )
-})
-
-const styles = StyleSheet.create({
-  section: { gap: SPACING.sm },
 })

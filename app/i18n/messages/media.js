@@ -5,7 +5,7 @@ export default {
     playVideo: 'Play video, %{position} of %{total}',
     previous: 'Previous photo',
     next: 'Next photo',
-    missing: { photo: 'This photo isn’t on this phone', video: 'This video isn’t on this phone' },
+    missing: { photo: 'The full photo isn’t on this phone', video: 'The video isn’t on this phone' },
     failed: { photo: 'Couldn’t download this photo', video: 'Couldn’t download this video' },
   },
   ja: {
@@ -14,7 +14,7 @@ export default {
     playVideo: '動画を再生 %{position}/%{total}',
     previous: '前の写真',
     next: '次の写真',
-    missing: { photo: 'この写真は端末にありません', video: 'この動画は端末にありません' },
+    missing: { photo: '元の写真がこの端末にありません', video: '動画がこの端末にありません' },
     failed: { photo: '写真を読み込めませんでした', video: '動画を読み込めませんでした' },
   },
 }
