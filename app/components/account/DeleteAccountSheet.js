@@ -1,0 +1,50 @@
+import { useState } from 'react'
+
+import { useTranslator } from '../../context/AppContext'
+import { DELETION_KEYWORD, isDeletionKeyword } from '../../domain/accountDeletion'
+import { Button } from '../core/Button'
+import { RadioOption } from '../core/RadioOption'
+import { Sheet } from '../core/Sheet'
+import { TextField } from '../core/TextField'
+import { DeviceOnlyNote } from './DeviceOnlyNote'
+
+export function DeleteAccountSheet({ onConfirm, onClose }) {
+  const { t } = useTranslator()
+  const [shouldKeepCopy, setShouldKeepCopy] = useState(true)
+  const [keywordText, setKeywordText] = useState('')
+  const [hasSubmitted, setHasSubmitted] = useState(false)
+  const isConfirmed = isDeletionKeyword(keywordText)
+
+  function submitDeletion() {
+    setHasSubmitted(true)
+    if (isConfirmed) onConfirm({ shouldKeepCopy })
+  }
+
+  return (
+    <Sheet title={t('account.deleteAccount.title')} message={t('account.deleteAccount.message')} onClose={onClose}>
+      <RadioOption
+        title={t('account.deleteAccount.keepCopy')}
+        isSelected={shouldKeepCopy}
+        onPress={() => setShouldKeepCopy(true)}
+      />
+      <RadioOption
+        title={t('account.deleteAccount.removeCopy')}
+        isSelected={!shouldKeepCopy}
+        onPress={() => setShouldKeepCopy(false)}
+      />
+      <DeviceOnlyNote />
+      <TextField
+        label={t('account.deleteAccount.keywordLabel', { keyword: DELETION_KEYWORD })}
+        error={hasSubmitted && !isConfirmed && t('account.deleteAccount.keywordError', { keyword: DELETION_KEYWORD })}
+        keyboardType='ascii-capable'
+        autoCapitalize='characters'
+        autoComplete='off'
+        autoCorrect={false}
+        returnKeyType='done'
+        onChangeText={setKeywordText}
+      />
+      <Button variant='destructive' title={t('account.deleteAccount.confirm')} onPress={submitDeletion} />
+      <Button variant='plain' title={t('common.cancel')} onPress={onClose} />
+    </Sheet>
+  )
+}

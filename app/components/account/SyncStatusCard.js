@@ -1,0 +1,77 @@
+import { observer } from 'mobx-react-lite'
+import { StyleSheet, View } from 'react-native'
+
+import { useStores, useTranslator } from '../../context/AppContext'
+import { addCalendarDays, toCalendarDate } from '../../domain/calendarDate'
+import { getErrorMessageKey } from '../../store/account/errorMessages'
+import { SPACING } from '../../style/tokens'
+import { ProgressBar } from '../core/ProgressBar'
+import { AccountCard, CardText } from './AccountCard'
+import { getSyncIndicator } from './syncIndicator'
+
+function formatLastSync(lastSyncAt, today, { t, formatTimestamp }) {
+  if (lastSyncAt === null) return t('sync.lastSync.never')
+  const syncedOn = toCalendarDate(lastSyncAt)
+  const time = formatTimestamp(lastSyncAt, 'time')
+  if (syncedOn === today) return t('sync.lastSync.today', { time })
+  if (syncedOn === addCalendarDays(today, -1)) return t('sync.lastSync.yesterday', { time })
+  return t('sync.lastSync.date', { date: formatTimestamp(lastSyncAt, 'medium'), time })
+}
+
+/** Returns the key of the message that says why sync is not finishing, or `null` if nothing prevents it. */
+function getCauseMessageKey({ status, isOffline, lastError }) {
+  if (isOffline) return 'sync.offlineCause'
+  if (lastError) return getErrorMessageKey(lastError)
+  return status === 'error' ? 'sync.failedRecordsCause' : null
+}
+
+function SyncProgress({ phase, completedCount, totalCount }) {
+  const { t, formatNumber } = useTranslator()
+  const label = t(`sync.progress.${phase}`, { count: completedCount, total: formatNumber(totalCount) })
+  return (
+    <View style={styles.progress}>
+      <CardText variant='label' color='text'>
+        {label}
+      </CardText>
+      {totalCount > 0 && <ProgressBar label={label} fraction={completedCount / totalCount} />}
+      <CardText variant='caption'>{t('sync.progress.hint')}</CardText>
+    </View>
+  )
+}
+
+export const SyncStatusCard = observer(function SyncStatusCard() {
+  const { accountStore, dateStore, syncStore, toastStore } = useStores()
+  const translator = useTranslator()
+  const { t } = translator
+  const { status, icon } = getSyncIndicator(syncStore)
+  const hasError = status === 'error'
+  const causeMessageKey = getCauseMessageKey(syncStore)
+
+  async function runSync() {
+    const hasSucceeded = await syncStore.syncNow()
+    if (syncStore.isEnabled) toastStore.showToast(hasSucceeded ? 'sync.succeeded' : 'sync.failed')
+  }
+
+  return (
+    <AccountCard
+      icon={icon}
+      iconColor={hasError ? 'error' : 'accent'}
+      title={accountStore.email}
+      action={{ title: t('sync.syncNow'), isLoading: syncStore.isSyncing, onPress: runSync }}
+    >
+      <CardText color={hasError ? 'error' : 'textMuted'}>
+        {t(`sync.summary.${status}`, { count: syncStore.pendingCount })}
+      </CardText>
+      {causeMessageKey && <CardText variant='label'>{t(causeMessageKey)}</CardText>}
+      {syncStore.progress ? (
+        <SyncProgress {...syncStore.progress} />
+      ) : (
+        <CardText variant='caption'>{formatLastSync(syncStore.lastSyncAt, dateStore.today, translator)}</CardText>
+      )}
+    </AccountCard>
+  )
+})
+
+const styles = StyleSheet.create({
+  progress: { gap: SPACING.sm, marginTop: SPACING.md },
+})
