@@ -6,7 +6,7 @@ export const ROUTES = {
   settings: 'Settings',
   /** Params: `{ dishId }`. */
   dishDetail: 'DishDetail',
-  /** Params: none for a new dish, or one of `{ dishId }` to edit, `{ sourceDishId }` to repeat, and `{ cookedOn }`. */
+  /** Params: none or `{ cookedOn }` to add, `{ dishId }` to edit, `{ sourceDishId }` to repeat, `{ draftId }` to resume. */
   dishEditor: 'DishEditor',
   /** Params: `{ dishId, mediaId }`. */
   mediaViewer: 'MediaViewer',

@@ -32,3 +32,9 @@ afterEach(() => {
   const messages = consoleErrors.splice(0)
   if (messages.length > 0) throw new Error(`Unexpected console.error: ${messages.join('\n')}`)
 })
+
+// Views have no native tags under Jest, about which Reanimated warns at each mount of a sortable list.
+const printWarning = console.warn
+console.warn = (...values) => {
+  if (!format(...values).includes('animatedRef is not initialized')) printWarning(...values)
+}
