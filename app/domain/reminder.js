@@ -21,9 +21,9 @@ export function parseReminderTime(time) {
   return { hour, minute }
 }
 
-/** Returns HH:mm. An `hour` of 24, which the time picker can return, is midnight. */
+/** Returns HH:mm. */
 export function toReminderTime(hour, minute) {
-  return [hour % 24, minute].map(part => String(Math.trunc(part)).padStart(2, '0')).join(':')
+  return [hour, minute].map(part => String(part).padStart(2, '0')).join(':')
 }
 
 function listEnabledSlots(reminders) {

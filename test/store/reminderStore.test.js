@@ -7,6 +7,7 @@ import { addDish } from '../support/builders'
 import { addNineDailyReminders, addReminder, buildReminder } from '../support/reminderHelpers'
 import { createSignedInDevice, DEFAULT_EMAIL, syncDevices } from '../support/syncHelpers'
 import { createTestDevice, restartDevice } from '../support/testDevice'
+import { setTimeZone } from '../support/timeZone'
 
 const MONDAY_AND_WEDNESDAY = [
   { weekday: 1, hour: 19, minute: 0 },
@@ -14,9 +15,6 @@ const MONDAY_AND_WEDNESDAY = [
 ]
 
 const getScheduledRequests = device => device.services.notifier.scheduledRequests
-const createPendingPromise = () => new Promise(() => {})
-
-afterEach(() => jest.restoreAllMocks())
 
 describe('scheduling', () => {
   test('leaves one notification a weekday, in the new language, after three launches and a language switch', async () => {
@@ -92,10 +90,10 @@ describe('scheduling', () => {
   })
 
   test('is repeated in a new time zone', async () => {
+    setTimeZone('Asia/Tokyo')
     const device = await createTestDevice()
     await addReminder(device)
-    const offsetMinutes = new Date(device.services.clock.now()).getTimezoneOffset()
-    jest.spyOn(Date.prototype, 'getTimezoneOffset').mockReturnValue(offsetMinutes + 60)
+    setTimeZone('America/Los_Angeles')
 
     await device.services.appLifecycle.emit('foreground')
 
@@ -164,7 +162,7 @@ describe('permission', () => {
   })
 
   test('does not delay the save while its prompt is unanswered', async () => {
-    const notifier = new FakeNotifier({ permissionStatus: 'undetermined', promptAnswer: createPendingPromise() })
+    const notifier = new FakeNotifier({ permissionStatus: 'undetermined', promptAnswer: new Promise(() => {}) })
     const device = await createTestDevice({ notifier })
 
     expect(await device.reminderStore.saveReminder(buildReminder())).toBeNull()

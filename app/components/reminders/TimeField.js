@@ -11,18 +11,25 @@ import { TimePickerModal } from '../core/pickerModals'
 import { Touchable } from '../core/Touchable'
 import { formatReminderTime } from './reminderText'
 
+/** From typed input the picker can return a fraction, or 24 for both "24:00" and "12 PM". */
+function normalizeHours(hours, is24HourClock) {
+  if (hours < 24) return Math.trunc(hours)
+  return is24HourClock ? 0 : 12
+}
+
 /** Shows an HH:mm `time`, and opens the time picker. */
 export function TimeField({ time, onChange }) {
   const styles = useStyles()
   const translator = useTranslator()
   const { t, language } = translator
   const [isPickerOpen, setIsPickerOpen] = useState(false)
+  const is24HourClock = language === 'ja'
   const timeText = formatReminderTime(time, translator)
   const { hour, minute } = parseReminderTime(time)
 
   function confirmTime({ hours, minutes }) {
     setIsPickerOpen(false)
-    onChange(toReminderTime(hours, minutes))
+    onChange(toReminderTime(normalizeHours(hours, is24HourClock), Math.trunc(minutes)))
   }
 
   return (
@@ -42,7 +49,7 @@ export function TimeField({ time, onChange }) {
           visible
           animationType='fade'
           locale={language}
-          use24HourClock={language === 'ja'}
+          use24HourClock={is24HourClock}
           hours={hour}
           minutes={minute}
           label={t('reminders.chooseTime')}

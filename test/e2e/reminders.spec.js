@@ -1,0 +1,34 @@
+import { expect, expectNoAxeViolations, test } from './fixtures'
+
+async function openReminders(page, path) {
+  await page.goto(path)
+  await page.getByRole('tab', { name: 'Settings' }).click()
+  await page.getByRole('button', { name: /^Reminders/ }).click()
+}
+
+test('a due reminder opens a new dish', async ({ page }) => {
+  await page.clock.install()
+  await openReminders(page, '/?journal=empty')
+  await page.getByRole('button', { name: 'Add a reminder' }).click()
+  await page.getByRole('button', { name: 'Save' }).click()
+  await expect(page.getByRole('switch')).toBeChecked()
+
+  await page.clock.fastForward('24:00:00')
+  await page.getByTestId('system-banner').click()
+
+  await expect(page.getByRole('textbox', { name: 'Dish name' })).toBeVisible()
+})
+
+test('the empty state, sheet, list and permission banner pass axe-core', async ({ page }) => {
+  await openReminders(page, '/?journal=empty&permissions=denied')
+  await expect(page.getByText('No reminders yet')).toBeVisible()
+  await expectNoAxeViolations(page)
+
+  await page.getByRole('button', { name: 'Add a reminder' }).click()
+  await page.getByRole('checkbox', { name: 'Sunday' }).click()
+  await expectNoAxeViolations(page)
+
+  await page.getByRole('button', { name: 'Save' }).click()
+  await expect(page.getByRole('dialog')).toBeHidden()
+  await expectNoAxeViolations(page)
+})
