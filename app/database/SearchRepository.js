@@ -1,8 +1,10 @@
+import { groupByKey } from '../domain/collections'
 import { createExcerpt } from '../domain/searchExcerpt'
 import { createSpellingPattern } from '../domain/spellings'
 import { selectDishPage } from './dishSummaries'
 import { JSON_LIST } from './Session'
 
+const SHARED_PREFIX_LENGTH = 2
 const TAGGED_SEARCH_INDEX_SQL = 'dishTagIndex CROSS JOIN dishSearchIndex USING (cookedOn, createdAt, dishId)'
 
 function joinConditions(conditions, operator) {
@@ -16,29 +18,31 @@ function createTextCondition(text) {
   return { sql: 'instr(foldedText, ?)', parameters: [text] }
 }
 
+/** Tests a prefix that several spellings share only once, which rules out most dishes in a few scans. */
 function createSpellingsCondition(spellings) {
-  return joinConditions(spellings.map(createTextCondition), 'OR')
+  const spellingsByPrefix = groupByKey(spellings, spelling => [...spelling].slice(0, SHARED_PREFIX_LENGTH).join(''))
+  const conditions = [...spellingsByPrefix].map(([prefix, group]) => {
+    const groupCondition = joinConditions(group.map(createTextCondition), 'OR')
+    return group.length === 1 ? groupCondition : joinConditions([createTextCondition(prefix), groupCondition], 'AND')
+  })
+  return joinConditions(conditions, 'OR')
 }
 
 function createTagsCondition(tagIds) {
+  // The unary plus makes the planner read the dish's few tags, and not probe each of `tagIds`.
   return {
-    sql: `dishId IN (SELECT dishId FROM dishTagIndex WHERE tagId IN ${JSON_LIST})`,
+    sql: `EXISTS (SELECT 1 FROM dishTagIndex WHERE dishId = dishSearchIndex.dishId AND +tagId IN ${JSON_LIST})`,
     parameters: [JSON.stringify(tagIds)],
   }
 }
 
-/** If every result must have one particular tag, only that tag's dishes are read. */
-function getSearchSource({ tagIdGroups, spellingGroups }) {
-  const singleTagGroup = tagIdGroups.find(tagIds => tagIds.length === 1)
-  const { sql, parameters } = joinConditions(
-    [
-      ...tagIdGroups.map(tagIds =>
-        tagIds === singleTagGroup ? { sql: 'tagId = ?', parameters: tagIds } : createTagsCondition(tagIds),
-      ),
-      ...spellingGroups.map(createSpellingsCondition),
-    ],
-    'AND',
+/** Reads only the requested `dishIds`, or else only the dishes of a tag that every result must have, or else all. */
+function getSearchSource({ tagIdGroups, spellingGroups }, { dishIds }) {
+  const singleTagGroup = dishIds ? undefined : tagIdGroups.find(tagIds => tagIds.length === 1)
+  const tagConditions = tagIdGroups.map(tagIds =>
+    tagIds === singleTagGroup ? { sql: 'tagId = ?', parameters: tagIds } : createTagsCondition(tagIds),
   )
+  const { sql, parameters } = joinConditions([...tagConditions, ...spellingGroups.map(createSpellingsCondition)], 'AND')
   const tablesSql = singleTagGroup ? TAGGED_SEARCH_INDEX_SQL : 'dishSearchIndex'
   return { sql: `SELECT dishId AS id, cookedOn, createdAt FROM ${tablesSql} WHERE ${sql}`, parameters }
 }
@@ -57,7 +61,7 @@ export class SearchRepository {
     const spellings = criteria.spellingGroups.flat()
     const pattern = spellings.length > 0 ? createSpellingPattern(spellings) : null
     const dishes = await this.database.read(session =>
-      selectDishPage(session, getSearchSource(criteria), pageRequest, pattern ? ['notes'] : []),
+      selectDishPage(session, getSearchSource(criteria, pageRequest), pageRequest, pattern ? ['notes'] : []),
     )
     return dishes.map(({ notes, ...dish }) => ({ ...dish, excerpt: pattern ? createExcerpt(notes, pattern) : [] }))
   }

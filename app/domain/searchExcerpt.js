@@ -1,23 +1,26 @@
 import { foldSearchText } from './search'
 
 const MAX_LEADING_CHARACTER_COUNT = 18
-const MAX_TRAILING_CHARACTER_COUNT = 60
+const MAX_TRAILING_CHARACTER_COUNT = 100
 const ELLIPSIS = '…'
+const PARTIAL_WORD_PATTERN = /^[!-~]*[\s、。]*/
 
 // A code point with the accents, voicing marks and Hangul jamo that folding merges into it.
 const CHARACTER_PATTERN = /[^][\u0300-\u036f\u1160-\u11ff\u3099-\u309c\uff9e\uff9f]*/gu
+const CHUNK_LENGTH = MAX_TRAILING_CHARACTER_COUNT + 1
+const CHUNK_PATTERN = new RegExp(`(?:${CHARACTER_PATTERN.source}){1,${CHUNK_LENGTH}}`, 'gu')
 
 /**
- * Returns the index of the character whose folded form covers `foldedIndex`. Folding changes lengths in both directions
- * (ｺﾞ becomes ご, ½ becomes 1/2), so this bisects, which in total folds `characters` once.
+ * Returns the index of the substring whose folded form covers `foldedIndex`. Folding changes lengths in both directions
+ * (ｺﾞ becomes ご, ½ becomes 1/2), so this bisects, which in total folds `substrings` once.
  */
-function findCharacterIndex(characters, foldedIndex) {
+function findSubstringIndex(substrings, foldedIndex) {
   let start = 0
-  let end = characters.length
+  let end = substrings.length
   let foldedStart = 0
   while (end - start > 1) {
     const middle = Math.floor((start + end) / 2)
-    const foldedMiddle = foldedStart + foldSearchText(characters.slice(start, middle).join('')).length
+    const foldedMiddle = foldedStart + foldSearchText(substrings.slice(start, middle).join('')).length
     if (foldedIndex < foldedMiddle) {
       end = middle
     } else {
@@ -28,20 +31,28 @@ function findCharacterIndex(characters, foldedIndex) {
   return start
 }
 
-/** Returns the range of `characters` that holds the first match of `pattern`, or `null`. */
-function findMatchRange(characters, pattern) {
-  const [match] = foldSearchText(characters.join('')).matchAll(pattern)
+/** Returns the range of `substrings` that holds the first match of `pattern`, or `null`. */
+function findMatchRange(substrings, pattern) {
+  const [match] = foldSearchText(substrings.join('')).matchAll(pattern)
   if (!match) return null
   return {
-    start: findCharacterIndex(characters, match.index),
-    end: findCharacterIndex(characters, match.index + match[0].length - 1) + 1,
+    start: findSubstringIndex(substrings, match.index),
+    end: findSubstringIndex(substrings, match.index + match[0].length - 1) + 1,
   }
+}
+
+/** Cuts a long `line` down to the chunks around its first match, so that it is never split into 20,000 characters. */
+function narrowLine(line, pattern) {
+  if (line.length <= CHUNK_LENGTH) return line
+  const chunks = line.match(CHUNK_PATTERN)
+  const { start, end } = findMatchRange(chunks, pattern)
+  return chunks.slice(Math.max(start - 1, 0), end + 1).join('')
 }
 
 function shortenLeadingText(characters) {
   if (characters.length <= MAX_LEADING_CHARACTER_COUNT) return characters.join('')
   const text = characters.slice(-MAX_LEADING_CHARACTER_COUNT).join('')
-  return ELLIPSIS + text.replace(/^[!-~]*\s+/, '')
+  return ELLIPSIS + text.replace(PARTIAL_WORD_PATTERN, '')
 }
 
 function splitAtMatches(characters, pattern) {
@@ -64,7 +75,7 @@ export function createExcerpt(notes, pattern) {
     .findIndex(line => line.search(pattern) !== -1)
   if (lineIndex === -1) return []
 
-  const characters = notes.split('\n')[lineIndex].trim().match(CHARACTER_PATTERN)
+  const characters = narrowLine(notes.split('\n')[lineIndex].trim(), pattern).match(CHARACTER_PATTERN)
   const { start, end } = findMatchRange(characters, pattern)
   const excerptEnd = end + MAX_TRAILING_CHARACTER_COUNT
   return [

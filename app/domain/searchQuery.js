@@ -17,21 +17,19 @@ function splitIntoFoldedWords(text) {
   return foldSearchText(text).match(WORD_PATTERN) ?? []
 }
 
-/** Returns the tags that the longest run of leading `words` matches under `isMatch`, or `null`. */
-function matchLeadingWords(words, tags, isMatch) {
-  for (let wordCount = words.length; wordCount > 0; wordCount--) {
-    const typedName = normalizeTagName(words.slice(0, wordCount).join(' '))
-    const tagIds = tags.filter(tag => isMatch(tag.foldedName, typedName)).map(tag => tag.id)
-    if (typedName !== '' && tagIds.length > 0) return { tagIds: tagIds.sort(), wordCount }
-  }
-  return null
-}
-
+/** Matches the longest run of leading `words` that is a tag name or, failing that, part of one. */
 function matchTags(words, tags) {
-  return (
-    matchLeadingWords(words, tags, (name, typedName) => name === typedName) ??
-    matchLeadingWords(words, tags, (name, typedName) => name.includes(typedName))
-  )
+  let exactMatch = null
+  let partialMatch = null
+  for (let wordCount = 1; wordCount <= words.length; wordCount++) {
+    const typedName = normalizeTagName(words.slice(0, wordCount).join(' '))
+    const containingTags = tags.filter(tag => tag.foldedName.includes(typedName))
+    if (containingTags.length === 0) break
+    const equalTags = containingTags.filter(tag => tag.foldedName === typedName)
+    if (equalTags.length > 0) exactMatch = { tags: equalTags, wordCount }
+    if (typedName !== '') partialMatch = { tags: containingTags, wordCount }
+  }
+  return exactMatch ?? partialMatch
 }
 
 /**
@@ -45,7 +43,7 @@ export function parseSearchQuery(text, tags) {
   let words = splitIntoFoldedWords(text)
   while (words.length > 0) {
     const tagMatch = words[0].startsWith('#') ? matchTags(words, foldedTags) : null
-    if (tagMatch) tagIdGroups.push(tagMatch.tagIds)
+    if (tagMatch) tagIdGroups.push(tagMatch.tags.map(tag => tag.id).sort())
     else if (words[0] !== '#') terms.add(words[0])
     words = words.slice(tagMatch?.wordCount ?? 1)
   }
