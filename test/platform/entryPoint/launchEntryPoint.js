@@ -17,6 +17,9 @@ jest.mock('expo-sqlite', () => ({
 jest.mock('react-native-blob-util', () => ({ default: { ios: { excludeFromBackupKey: async () => {} } } }))
 jest.mock('react-native-compressor', () => ({ Video: {} }))
 
+// The app's modules load inside the test, which takes long when Babel's cache is empty.
+jest.setTimeout(300_000)
+
 /**
  * Runs index.js with `environment`, renders the component that it registers, and resolves to its `Services`. A module
  * runs once in a test file, so each launch has a file of its own.
