@@ -1,0 +1,19 @@
+/** Turns the progress of consecutive zip entries into a fraction of `totalBytes`. */
+export class ByteProgress {
+  #completedBytes = 0
+
+  constructor(totalBytes, onProgress) {
+    this.totalBytes = totalBytes
+    this.onProgress = onProgress
+  }
+
+  /** Returns zip.js's `onprogress` callback for the next entry, which has `entryBytes` bytes. */
+  trackEntry(entryBytes) {
+    const precedingBytes = this.#completedBytes
+    this.#completedBytes += entryBytes
+    return (processedBytes, inputBytes) => {
+      if (entryBytes > 0)
+        this.onProgress((precedingBytes + (entryBytes * processedBytes) / inputBytes) / this.totalBytes)
+    }
+  }
+}

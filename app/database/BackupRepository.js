@@ -1,0 +1,102 @@
+import { ENTITIES } from '../domain/records'
+import { selectRecords } from './recordQueries'
+import { storeLocalEdits } from './recordWrites'
+import { JSON_LIST } from './Session'
+import { getAccountId } from './syncState'
+import { mergeDuplicateTags } from './tagMerge'
+
+// After a pull, a live child can belong to a dish or tag that is deleted or has not arrived.
+const IS_LIVE_CHILD_SQL = 'deletedAt IS NULL AND +dishId IN (SELECT id FROM dishes WHERE deletedAt IS NULL)'
+
+const LIVE_ROW_CONDITIONS = {
+  tags: 'deletedAt IS NULL',
+  dishes: 'deletedAt IS NULL',
+  dishTags: `${IS_LIVE_CHILD_SQL} AND +tagId IN (SELECT id FROM tags WHERE deletedAt IS NULL)`,
+  dishLinks: IS_LIVE_CHILD_SQL,
+  media: IS_LIVE_CHILD_SQL,
+  reminders: 'deletedAt IS NULL',
+}
+
+function markDishesBackedUp(session, dishIds) {
+  return session.runStatement(`DELETE FROM dishesWithoutBackup WHERE dishId IN ${JSON_LIST}`, [JSON.stringify(dishIds)])
+}
+
+export class BackupRepository {
+  constructor({ database, clock }) {
+    this.database = database
+    this.clock = clock
+  }
+
+  /** @returns {Promise<{ dishCount: number, mediaCount: number, byteCount: number }>} */
+  getJournalSize() {
+    return this.database.read(session =>
+      session.selectRow(
+        `SELECT dishCount, mediaCount, textBytes + mediaBytes AS byteCount
+         FROM (
+           SELECT count(*) AS dishCount, total(octet_length(name) + octet_length(notes)) AS textBytes
+           FROM dishes WHERE deletedAt IS NULL
+         ), (SELECT count(*) AS mediaCount, total(bytes) AS mediaBytes FROM media WHERE ${IS_LIVE_CHILD_SQL})`,
+      ),
+    )
+  }
+
+  /**
+   * The dishes that are in no backup are counted up to `maxDishCount`.
+   * @returns {Promise<{ lastBackupAt: number | null, isNoticeDismissed: boolean, dishWithoutBackupCount: number }>}
+   */
+  async getBackupState(maxDishCount) {
+    const row = await this.database.read(session =>
+      session.selectRow(
+        `SELECT *, (SELECT count(*) FROM (SELECT 1 FROM dishesWithoutBackup LIMIT ?)) AS dishWithoutBackupCount
+         FROM backupState`,
+        [maxDishCount],
+      ),
+    )
+    return { ...row, isNoticeDismissed: row.isNoticeDismissed === 1 }
+  }
+
+  recordBackup({ exportedAt, dishIds }) {
+    return this.database.write(async session => {
+      await markDishesBackedUp(session, dishIds)
+      await session.runStatement('UPDATE backupState SET lastBackupAt = ?, isNoticeDismissed = 0', [exportedAt])
+      session.change.tables.add('backupState')
+    })
+  }
+
+  dismissNotice() {
+    return this.database.write(async session => {
+      await session.runStatement('UPDATE backupState SET isNoticeDismissed = 1')
+      session.change.tables.add('backupState')
+    })
+  }
+
+  /** Resolves to a consistent snapshot of the live rows, by entity. */
+  listLiveRows() {
+    return this.database.read(async session => {
+      const rows = {}
+      for (const entity of ENTITIES) rows[entity] = await selectRecords(session, entity, LIVE_ROW_CONDITIONS[entity])
+      return rows
+    })
+  }
+
+  /**
+   * Plans and writes a restore in one transaction, and resolves to the plan's summary.
+   * @param {(journal: { storedRows, accountId, now }) => { edits, summary }} createPlan
+   */
+  commitRestore(backupDishIds, createPlan) {
+    return this.database.write(async session => {
+      const storedRows = {}
+      for (const entity of ENTITIES) {
+        const rows = await selectRecords(session, entity, 'true')
+        storedRows[entity] = new Map(rows.map(row => [row.id, row]))
+      }
+      const now = this.clock.now()
+      const { edits, summary } = createPlan({ storedRows, accountId: await getAccountId(session), now })
+      await storeLocalEdits(session, edits)
+      await markDishesBackedUp(session, backupDishIds)
+      await mergeDuplicateTags(session, now)
+      session.change.affectsAllDishes = true
+      return summary
+    })
+  }
+}

@@ -1,0 +1,99 @@
+import { makeObservable, observable, runInAction } from 'mobx'
+
+import { BackupReader } from '../backup/BackupReader'
+import { BackupRestorer } from '../backup/BackupRestorer'
+import { BackupFlow } from './BackupFlow'
+
+/**
+ * Its phases are `reading`, `syncing`, `restoring` and `committing`. Its own steps are `picking`, `choosing` and
+ * `restored`.
+ */
+export class RestoreFlow extends BackupFlow {
+  /** The number of restores in this launch. A file that was missing may exist after one. */
+  restoreCount = 0
+  #pickedUri = null
+  #backup = null
+
+  constructor(dependencies) {
+    super()
+    const { syncStore, accountStore, settingsStore, toastStore, documentGateway, fileStorage } = dependencies
+    this.backupReader = new BackupReader(dependencies)
+    this.backupRestorer = new BackupRestorer({ ...dependencies, backupReader: this.backupReader })
+    this.syncStore = syncStore
+    this.accountStore = accountStore
+    this.settingsStore = settingsStore
+    this.toastStore = toastStore
+    this.documentGateway = documentGateway
+    this.fileStorage = fileStorage
+    makeObservable(this, { restoreCount: observable })
+  }
+
+  pickBackup = () =>
+    this.#runFileTask(async signal => {
+      this.setStep({ name: 'picking' })
+      const file = await this.documentGateway.pickFile()
+      if (!file) return null
+      this.#pickedUri = file.uri
+      const onProgress = fraction => this.setProgress('reading', fraction)
+      this.#backup = await this.backupReader.readBackup(file.uri, { onProgress, signal })
+      return this.#getChoosingStep()
+    })
+
+  /** @param {import('../backup/restorePlan').RestoreMode} mode */
+  restoreBackup = mode =>
+    this.#runFileTask(async signal => {
+      // A replace can remove from the account only the records that this device has.
+      const mustSync = mode === 'replace' && this.accountStore.isSignedIn
+      if (mustSync && !(await this.#syncRecords(signal))) {
+        return signal.aborted ? null : { name: 'failed', cause: 'syncFailed' }
+      }
+      const backup = this.#backup
+      this.setProgress('restoring', 0)
+      const summary = await this.backupRestorer.restoreBackup(backup, mode, {
+        onProgress: fraction => this.setProgress('restoring', fraction),
+        onCommit: () => this.setProgress('committing', 1),
+        signal,
+      })
+      runInAction(() => {
+        this.restoreCount += 1
+      })
+      if (mode === 'replace' && backup.language) {
+        await this.toastStore.reportFailure(this.settingsStore.setLanguageSetting(backup.language))
+      }
+      return { name: 'restored', summary }
+    })
+
+  retryRestore = () => (this.#backup ? this.setStep(this.#getChoosingStep()) : this.pickBackup())
+
+  closeFlow = () => {
+    this.setStep(null)
+    return this.#releaseFile()
+  }
+
+  #getChoosingStep() {
+    return { name: 'choosing', dishCount: this.#backup.records.dishes.length, exportedAt: this.#backup.exportedAt }
+  }
+
+  /** Resolves to whether the sync succeeded. An abort ends the wait, not the sync. */
+  #syncRecords(signal) {
+    this.setProgress('syncing', 0)
+    const aborted = new Promise(resolve => signal.addEventListener('abort', () => resolve(false)))
+    return Promise.race([this.syncStore.syncRecords(), aborted])
+  }
+
+  /** The picked copy can take gigabytes, so it is deleted as soon as the step offers nothing that reads it. */
+  async #runFileTask(task) {
+    await this.runTask(task)
+    const { step } = this
+    const isFinished = step === null || step.name === 'refused' || step.summary?.deletedCount === 0
+    if (isFinished || (step.name === 'failed' && !this.#backup)) await this.#releaseFile()
+  }
+
+  async #releaseFile() {
+    const uri = this.#pickedUri
+    this.#pickedUri = null
+    this.#backup = null
+    // The copy is in a directory that the system empties, so a failed deletion only delays that.
+    if (uri) await Promise.allSettled([this.fileStorage.deleteTemporaryFile(uri)])
+  }
+}
