@@ -37,7 +37,11 @@ export function DishEditorScreen({ route }) {
       {status === 'loading' && <LoadingState />}
       {status === 'failed' && <LoadFailedState onRetry={retry} />}
       {status === 'deleted' && (
-        <EmptyState icon='rice' title={t('editor.deletedTitle')} message={t('editor.deletedMessage')} />
+        <EmptyState
+          icon='book-remove-outline'
+          title={t('detail.notFoundTitle')}
+          message={t('detail.notFoundMessage')}
+        />
       )}
     </>
   )

@@ -22,6 +22,7 @@ export class EditorStore {
     this.dishRepository = dependencies.dishRepository
     this.mediaLibrary = dependencies.mediaLibrary
     this.mediaPicker = dependencies.mediaPicker
+    this.fileStorage = dependencies.fileStorage
     this.dateStore = dependencies.dateStore
     this.toastStore = dependencies.toastStore
     this.generateId = dependencies.generateId
@@ -60,6 +61,9 @@ export class EditorStore {
     await this.draftRepository.deleteDraft(draft.id)
     this.dismissRecoveredDraft(draft.id)
     await this.mediaLibrary.deleteUnusedFiles(draft.media)
+    for (const { asset } of draft.media) {
+      if (asset) await this.fileStorage.deleteTemporaryFile(asset.uri)
+    }
   }
 
   async #loadDraft({ draftId, dishId, sourceDishId, cookedOn = this.dateStore.today }) {

@@ -6,6 +6,7 @@ import { DatePickerModal, en, ja, registerTranslation } from 'react-native-paper
 
 import { useStores, useTranslator } from '../../context/AppContext'
 import { addCalendarDays, parseCalendarDate, toCalendarDate } from '../../domain/calendarDate'
+import { useTheme } from '../../hooks/useTheme'
 import { Chip, ChipGroup } from '../core/Chip'
 import { Field } from '../core/Field'
 
@@ -15,6 +16,12 @@ registerTranslation('ja', ja)
 /** A calendar that closes as soon as a day is tapped. */
 function DatePicker({ calendarDate, onSelect, onClose }) {
   const { t, language } = useTranslator()
+  const { colors } = useTheme()
+  // The library draws the month at 70% opacity and the days at 12 pt, which is hard to read.
+  const themeOverrides = {
+    colors: { onSurfaceVariant: colors.text },
+    fonts: { bodySmall: { fontSize: 16, lineHeight: 22 } },
+  }
   const initialDate = useMemo(() => parseCalendarDate(calendarDate), [calendarDate])
 
   function selectDate({ date }) {
@@ -23,7 +30,7 @@ function DatePicker({ calendarDate, onSelect, onClose }) {
   }
 
   return (
-    <Portal>
+    <Portal theme={themeOverrides}>
       <DatePickerModal
         visible
         mode='single'

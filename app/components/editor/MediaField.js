@@ -1,5 +1,5 @@
 import { observer } from 'mobx-react-lite'
-import { useCallback, useState } from 'react'
+import { useCallback, useRef, useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 import Sortable from 'react-native-sortables'
 
@@ -43,6 +43,8 @@ export const MediaField = observer(function MediaField({ session, scrollRef }) {
   const [isSourceSheetOpen, setIsSourceSheetOpen] = useState(false)
   const [selectedId, setSelectedId] = useState(null)
   const selectedIndex = items.findIndex(item => item.id === selectedId)
+  // A dragged tile stays under the pointer, so releasing it can also count as a press.
+  const isDraggingRef = useRef(false)
 
   const renderItem = useCallback(
     ({ item, index }) =>
@@ -52,11 +54,21 @@ export const MediaField = observer(function MediaField({ session, scrollRef }) {
         </Sortable.Handle>
       ) : (
         <Sortable.Handle>
-          <MediaTile mediaList={mediaList} item={item} index={index} onPress={() => setSelectedId(item.id)} />
+          <MediaTile
+            mediaList={mediaList}
+            item={item}
+            index={index}
+            onPress={() => !isDraggingRef.current && setSelectedId(item.id)}
+          />
         </Sortable.Handle>
       ),
     [mediaList],
   )
+
+  function startDrag() {
+    isDraggingRef.current = true
+    haptics.playSelection()
+  }
 
   return (
     <View style={styles.container}>
@@ -68,7 +80,8 @@ export const MediaField = observer(function MediaField({ session, scrollRef }) {
         data={[...items, ADD_TILE_ITEM]}
         renderItem={renderItem}
         scrollableRef={scrollRef}
-        onDragStart={() => haptics.playSelection()}
+        onDragStart={startDrag}
+        onActiveItemDropped={() => (isDraggingRef.current = false)}
         onDragEnd={({ key, toIndex }) => mediaList.moveItem(key, toIndex)}
       />
       {error !== '' && <ErrorText>{error}</ErrorText>}

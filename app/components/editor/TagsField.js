@@ -2,11 +2,28 @@ import { observer } from 'mobx-react-lite'
 import { StyleSheet } from 'react-native'
 
 import { useTranslator } from '../../context/AppContext'
+import { foldSearchText } from '../../domain/search'
+import { createExcerpt } from '../../domain/searchExcerpt'
+import { createSpellingPattern } from '../../domain/spellings'
+import { normalizeTagName } from '../../domain/tag'
 import { SPACING } from '../../style/tokens'
+import { containsJapanese } from '../../style/typography'
+import { AppText } from '../core/AppText'
 import { Chip, ChipGroup } from '../core/Chip'
 import { Field } from '../core/Field'
 import { FormTextBox } from './FormTextBox'
 import { useErrorMessage } from './useErrorMessage'
+
+/** Returns the tag `name`, which contains `tagText`, as nested text with the match in bold. */
+function renderMatchedName(name, tagText) {
+  const term = foldSearchText(normalizeTagName(tagText))
+  if (term === '') return name
+  return createExcerpt(name, createSpellingPattern([term])).map(({ text, isMatch }, index) => (
+    <AppText key={index} variant='label' isBold={isMatch} isJapanese={containsJapanese(name)}>
+      {text}
+    </AppText>
+  ))
+}
 
 const TagSuggestions = observer(function TagSuggestions({ form }) {
   const { t } = useTranslator()
@@ -15,7 +32,12 @@ const TagSuggestions = observer(function TagSuggestions({ form }) {
   return (
     <ChipGroup style={styles.suggestions}>
       {suggestedTags.map(({ id, name }) => (
-        <Chip key={id} title={name} label={t('editor.tags.addLabel', { name })} onPress={() => form.addTag(name)} />
+        <Chip
+          key={id}
+          title={renderMatchedName(name, form.values.tagText)}
+          label={t('editor.tags.addLabel', { name })}
+          onPress={() => form.addTag(name)}
+        />
       ))}
       {newTagName !== null && (
         <Chip icon='plus' title={t('editor.tags.create', { name: newTagName })} onPress={() => form.addTag()} />
@@ -62,6 +84,6 @@ export const TagsField = observer(function TagsField({ form }) {
 
 const styles = StyleSheet.create({
   box: { flexWrap: 'wrap' },
-  input: { minWidth: 110 },
+  input: { minWidth: 90 },
   suggestions: { marginTop: SPACING.xs },
 })

@@ -1,14 +1,12 @@
 export default {
   en: {
     editTitle: 'Edit dish',
-    deletedTitle: 'This dish was deleted',
-    deletedMessage: 'It’s no longer in your journal.',
     autosaveFailed: 'Can’t keep a draft right now. Check that your phone has free space.',
     name: {
       label: 'Dish name',
       placeholder: 'What did you cook?',
       suggestions: 'Cooking one of these again?',
-      suggestionLabel: 'Cook %{name} again, last made %{date}',
+      suggestionLabel: 'Cook again: %{name}, %{date}',
     },
     media: {
       add: 'Photo or video',
@@ -89,14 +87,12 @@ export default {
   },
   ja: {
     editTitle: '記録を編集',
-    deletedTitle: 'この記録は削除されました',
-    deletedMessage: '削除された記録は開けません。',
     autosaveFailed: '下書きを保存できません。端末の空き容量を確認してください。',
     name: {
       label: '料理名',
       placeholder: '何を作りましたか？',
       suggestions: '前に作った料理から選ぶ',
-      suggestionLabel: '%{name}をもう一度作る、前回は%{date}',
+      suggestionLabel: 'もう一度作る：%{name}、%{date}',
     },
     media: {
       add: '写真・動画',
