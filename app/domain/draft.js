@@ -76,8 +76,8 @@ export function hasUnsavedChanges({ baseDish, initialValues, values, media }) {
 }
 
 /**
- * Returns the `DishInput` that saves a valid `draft`. `storedDish` is the dish as it is now, or `null`. If it has changed
- * since the editor loaded it, the fields that the user left alone keep their newer values.
+ * Returns the `DishInput` that saves a valid `draft`. `storedDish` is the dish as it is now, or `null`. If it has
+ * changed since the editor loaded it, the fields that the user left alone keep their newer values.
  */
 export function buildDishInput({ dishId, baseDish, values, media }, storedDish) {
   const { tagText, linkText, ...fields } = values

@@ -4,6 +4,7 @@ import { fileURLToPath } from 'node:url'
 
 import { act, fireEventAsync, screen, waitFor, within } from '@testing-library/react-native'
 import { spy } from 'mobx'
+import { DeviceEventEmitter, Platform } from 'react-native'
 
 import { FakeClock } from '../fakes/FakeClock'
 import { addDish, createMediaItem, listDishNames } from '../support/builders'
@@ -49,6 +50,11 @@ async function saveDish({ dishRepository }) {
 async function submitText(label, text) {
   await fireEventAsync(await enterText(label, text), 'submitEditing')
 }
+
+const navigateBackNatively = Platform.select({
+  ios: element => fireEventAsync(element, 'nativeDismissCancelled', { nativeEvent: { dismissCount: 1 } }),
+  android: () => act(async () => DeviceEventEmitter.emit('hardwareBackPress')),
+})
 
 describe('a new dish', () => {
   test('acceptance: minimal entry gives one row dated today, with no stars and a placeholder', async () => {
@@ -327,11 +333,11 @@ describe('Cancel', () => {
     expect(await screen.findByText('No dishes yet')).toBeVisible()
   })
 
-  test('shares its question with the native dismiss gesture', async () => {
+  test('shares its question with Android’s back button and the iOS dismiss gesture', async () => {
     await openNewDish()
     const input = await enterText('Dish name', 'Curry')
 
-    await fireEventAsync(input, 'nativeDismissCancelled', { nativeEvent: { dismissCount: 1 } })
+    await navigateBackNatively(input)
 
     expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen()
   })
@@ -340,18 +346,18 @@ describe('Cancel', () => {
 describe('after the app was killed in the editor', () => {
   const PROMPT_TITLE = 'Pick up where you left off?'
 
-  async function launchWithRecoveredDraft() {
+  async function leaveDraftInBackground() {
     const device = await openNewDish()
     await pickFromLibrary(device, [{}])
     await screen.findByTestId('thumbnail-image')
     await enterText('Dish name', 'Curry')
     await enterText('Add a tag', 'Week')
     await act(() => device.services.appLifecycle.emit('background'))
-    return relaunchApp(device)
+    return device
   }
 
   test('the draft continues with its text and photo', async () => {
-    await launchWithRecoveredDraft()
+    await relaunchApp(await leaveDraftInBackground())
 
     await pressControl('Continue editing')
 
@@ -364,12 +370,25 @@ describe('after the app was killed in the editor', () => {
     ['Ask me next time', 1],
     ['Discard draft', 0],
   ])('"%s" leaves %i prompt for the next launch', async (answer, expectedPromptCount) => {
-    const device = await launchWithRecoveredDraft()
+    const device = await relaunchApp(await leaveDraftInBackground())
 
     await pressControl(answer)
     await waitFor(() => expect(screen.queryByText(PROMPT_TITLE)).toBeNull())
     await relaunchApp(device)
 
     expect(screen.queryAllByText(PROMPT_TITLE)).toHaveLength(expectedPromptCount)
+  })
+
+  test('a launch from a reminder opens a blank editor, and offers the draft once that is closed', async () => {
+    const device = await leaveDraftInBackground()
+    await screen.unmountAsync()
+    device.services.notifier.tapNotification()
+
+    await relaunchApp(device)
+
+    expect(await screen.findByLabelText('Dish name')).toHaveDisplayValue('')
+    expect(screen.queryByText(PROMPT_TITLE)).toBeNull()
+    await pressControl('Cancel')
+    expect(await screen.findByText(/closed before “Curry” was saved/)).toBeOnTheScreen()
   })
 })

@@ -61,6 +61,14 @@ test('saving without a change does not make the dish newer', async () => {
   expect(session.status).toBe('saved')
 })
 
+test.each(['dishId', 'sourceDishId'])('no editor opens when %s names a deleted dish', async parameterName => {
+  const device = await createTestDevice()
+  const dish = await addDish(device)
+  await device.dishRepository.deleteDish(dish.id)
+
+  expect(await device.editorStore.openSession({ [parameterName]: dish.id })).toBeNull()
+})
+
 describe('a dish that a merge took over its limits', () => {
   async function openOversizedDish() {
     const device = await createTestDevice()

@@ -2,16 +2,13 @@ import { observer } from 'mobx-react-lite'
 import { useMemo, useState } from 'react'
 import { Keyboard } from 'react-native'
 import { Portal } from 'react-native-paper'
-import { DatePickerModal, en, ja, registerTranslation } from 'react-native-paper-dates'
 
 import { useStores, useTranslator } from '../../context/AppContext'
 import { addCalendarDays, parseCalendarDate, toCalendarDate } from '../../domain/calendarDate'
 import { useTheme } from '../../hooks/useTheme'
 import { Chip, ChipGroup } from '../core/Chip'
 import { Field } from '../core/Field'
-
-registerTranslation('en', en)
-registerTranslation('ja', ja)
+import { DatePickerModal } from '../core/pickerModals'
 
 /** A calendar that closes as soon as a day is tapped. */
 function DatePicker({ calendarDate, onSelect, onClose }) {

@@ -15,7 +15,7 @@ function useIsAtRootScreen() {
   return useSyncExternalStore(subscribe, () => navigation.getRootState().index === 0)
 }
 
-/** Offers each draft that an earlier launch left. It waits while another screen, such as a reminder's editor, is open. */
+/** Offers each recovered draft. It waits while another screen, such as a reminder's editor, is open. */
 export const DraftRecoveryPrompt = observer(function DraftRecoveryPrompt() {
   const navigation = useNavigation()
   const { editorStore, toastStore } = useStores()

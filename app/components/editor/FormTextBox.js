@@ -6,8 +6,8 @@ import { useTheme } from '../../hooks/useTheme'
 import { TextBox } from '../core/TextField'
 
 /**
- * An uncontrolled input for `form.values[field]`. It is not an observer, so a keystroke does not re-render it. It follows
- * the form only when the form empties the text; give it a new `key` to show other text.
+ * An uncontrolled input for `form.values[field]`. It is not an observer, so a keystroke does not re-render it. It
+ * follows the form only when the form empties the text; give it a new `key` to show other text.
  */
 export function FormTextBox({ form, field, ...textBoxProps }) {
   const inputRef = useRef(null)

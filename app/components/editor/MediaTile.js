@@ -37,7 +37,7 @@ const ImportProgress = observer(function ImportProgress({ mediaList, item, label
   const styles = useStyles()
   const { colors } = useTheme()
   return (
-    <View style={[StyleSheet.absoluteFill, styles.progress]}>
+    <View style={[styles.content, styles.progress]}>
       {item.kind === 'video' ? (
         <>
           <Icon name='video-outline' size={28} />
@@ -64,7 +64,7 @@ export function MediaTile({ mediaList, item, index, onPress }) {
         style={styles.tile}
       >
         {!item.asset && (
-          <Thumbnail media={item} style={StyleSheet.absoluteFill}>
+          <Thumbnail media={item} style={styles.content}>
             <View style={styles.badges}>
               {coverText && <Badge text={coverText} />}
               {item.kind === 'video' && <Badge icon='play' text={durationText} />}
@@ -117,13 +117,8 @@ const useStyles = createStylesHook(colors => ({
     backgroundColor: colors.surface,
   },
   caption: { textAlign: 'center' },
-  progress: {
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: SPACING.sm,
-    padding: SPACING.lg,
-    pointerEvents: 'none',
-  },
+  content: { ...StyleSheet.absoluteFill, pointerEvents: 'none' },
+  progress: { alignItems: 'center', justifyContent: 'center', gap: SPACING.sm, padding: SPACING.lg },
   badges: {
     position: 'absolute',
     left: 6,

@@ -77,7 +77,7 @@ export const TagsField = observer(function TagsField({ form }) {
           inputStyle={styles.input}
         />
       </Field>
-      <TagSuggestions form={form} />
+      {error === '' && <TagSuggestions form={form} />}
     </>
   )
 })

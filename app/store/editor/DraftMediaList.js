@@ -1,3 +1,4 @@
+import { Mutex } from 'async-mutex'
 import { action, makeObservable, observable, runInAction, when } from 'mobx'
 
 import { createPendingMediaItem } from '../../domain/draft'
@@ -21,6 +22,8 @@ export class DraftMediaList {
   /** The compression progress, from 0 to 1, of each video by media id. */
   progressById = new Map()
   #abortControllersById = new Map()
+  // Photos are imported in turn, so that each tile fills without waiting for the whole selection to be compressed.
+  #photoMutex = new Mutex()
 
   /** @param {import('../../domain/draft').DraftMediaItem[]} items */
   constructor({ mediaPicker, mediaProcessor, mediaLibrary, fileStorage, generateId }, items) {
@@ -133,7 +136,8 @@ export class DraftMediaList {
     this.#abortControllersById.set(id, controller)
     this.mediaLibrary.protectFiles([id])
     try {
-      const importedItem = await importPickedAsset(this.importServices, asset, { id, onProgress, signal })
+      const runImport = () => importPickedAsset(this.importServices, asset, { id, onProgress, signal })
+      const importedItem = await (kind === 'photo' ? this.#photoMutex.runExclusive(runImport) : runImport())
       // Only video compression can be cancelled, so a removed photo's files arrive after its removal.
       if (signal.aborted) return await this.removeItem(pendingItem)
       runInAction(() => (this.items = this.items.map(item => (item.id === id ? { ...importedItem, takenOn } : item))))
