@@ -2,11 +2,11 @@ import { act, fireEventAsync, screen, waitFor, within } from '@testing-library/r
 import { StatusBar } from 'expo-status-bar'
 
 import { getMediaPath, MEDIA_VARIANTS } from '../../app/domain/mediaPaths'
-import { FakeBackend } from '../fakes/FakeBackend'
 import { addDish, createMediaItem, editDish, listDishNames } from '../support/builders'
 import { listStoredMediaFiles } from '../support/mediaFiles'
 import { enterText, expectVisibleDishes, pressControl, renderApp } from '../support/renderApp'
-import { createSignedInDevice, signInDevice, syncDevices } from '../support/syncHelpers'
+import { renderSignedInApp } from '../support/renderSignedInApp'
+import { syncDevices } from '../support/syncHelpers'
 
 const DISH_ID = '00000000-0000-4000-8000-000000000001'
 
@@ -253,20 +253,8 @@ describe('dish history', () => {
 })
 
 describe('a dish from another phone', () => {
-  async function renderSecondPhone() {
-    const backend = new FakeBackend()
-    const firstDevice = await createSignedInDevice(backend)
-    await addDish(firstDevice, { id: DISH_ID, media: [await createMediaItem(firstDevice)] })
-    await syncDevices(firstDevice)
-    const secondDevice = await renderApp({
-      createCloud: backend.createCloud,
-      seed: device => signInDevice(device, backend),
-    })
-    return { firstDevice, secondDevice, network: secondDevice.services.cloud.network }
-  }
-
   test('shows the thumbnail while the full photo downloads', async () => {
-    const { network } = await renderSecondPhone()
+    const { network } = await renderSignedInApp()
     await screen.findByTestId('thumbnail-image')
     let finishDownload
     const downloadGate = new Promise(resolve => (finishDownload = resolve))
@@ -285,7 +273,7 @@ describe('a dish from another phone', () => {
     ['the carousel', [/^Curry/]],
     ['the viewer', [/^Curry/, 'Photo 1 of 1']],
   ])('retries a failed download in %s', async (_, controlNames) => {
-    const { network } = await renderSecondPhone()
+    const { network } = await renderSignedInApp()
     network.failRequests('download')
     for (const name of controlNames) await pressControl(name)
     await screen.findByText('Couldn’t download this photo')
@@ -297,12 +285,12 @@ describe('a dish from another phone', () => {
   })
 
   test('says so when a pull deletes the open dish', async () => {
-    const { firstDevice, secondDevice } = await renderSecondPhone()
+    const { device, otherDevice } = await renderSignedInApp()
     await pressControl(/^Curry/)
     await screen.findByRole('heading', { name: 'Curry' })
 
-    await firstDevice.dishRepository.deleteDish(DISH_ID)
-    await act(() => syncDevices(firstDevice, secondDevice))
+    await otherDevice.dishRepository.deleteDish(otherDevice.journalStore.list.dishes[0].id)
+    await act(() => syncDevices(otherDevice, device))
 
     expect(await screen.findByText('This dish was deleted')).toBeVisible()
     expect(screen.queryByRole('button', { name: 'Edit' })).toBeNull()

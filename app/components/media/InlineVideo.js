@@ -5,6 +5,8 @@ import { StyleSheet, View } from 'react-native'
 
 import { COLORS } from '../../style/tokens'
 
+const FULLSCREEN_OPTIONS = { enable: true }
+
 /**
  * Plays `uri` from the moment it mounts, and pauses when `isOnScreen` turns false. expo-video itself pauses when the app
  * enters the background. `topInset` keeps the native controls clear of whatever overlays the top edge.
@@ -28,6 +30,7 @@ export function InlineVideo({ uri, isOnScreen, topInset, onError }) {
         testID='inline-video'
         player={player}
         nativeControls
+        fullscreenOptions={FULLSCREEN_OPTIONS}
         contentFit='contain'
         // Android's default SurfaceView ignores the clipping and transitions of its parents.
         surfaceType='textureView'

@@ -10,7 +10,7 @@ export function Photo({ media, file, isZoomable }) {
       {file.status === 'ready' && (
         <Image
           testID='full-photo'
-          alt=''
+          accessibilityLabel=''
           source={{ uri: file.uri }}
           allowDownscaling={!isZoomable}
           cachePolicy='memory'

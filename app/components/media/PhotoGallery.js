@@ -1,7 +1,9 @@
 import { useRef, useState } from 'react'
 import { View } from 'react-native'
 import { Portal } from 'react-native-paper'
+import { useSharedValue } from 'react-native-reanimated'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { scheduleOnRN } from 'react-native-worklets'
 import { fitContainer, Gallery } from 'react-native-zoom-toolkit'
 
 import { useTranslator } from '../../context/AppContext'
@@ -13,8 +15,9 @@ import { MediaFileStatus } from './MediaFileStatus'
 import { PageCounter } from './PageCounter'
 import { Photo } from './Photo'
 
-const MAX_SCALE = 4
+const MAX_SCALE = 3
 const MOUNTED_PAGE_COUNT = 3
+const DISMISS_DISTANCE = 80
 
 function GalleryPage({ photo, label, containerSize, isCurrent }) {
   const file = useMediaFile(photo, 'full')
@@ -64,11 +67,12 @@ function PageControls({ pageIndex, pageCount, onSelect }) {
   )
 }
 
-/** Pages through `photos` with pinch and double-tap zoom. A vertical swipe calls `onDismiss`. */
+/** Pages through `photos` with pinch and double-tap zoom. Dragging an unzoomed photo vertically calls `onDismiss`. */
 export function PhotoGallery({ photos, initialPhotoId, onDismiss }) {
   const styles = useStyles()
   const { t } = useTranslator()
   const galleryRef = useRef(null)
+  const isDismissed = useSharedValue(false)
   const initialIndex = Math.max(
     photos.findIndex(photo => photo.id === initialPhotoId),
     0,
@@ -81,9 +85,12 @@ export function PhotoGallery({ photos, initialPhotoId, onDismiss }) {
     galleryRef.current.setIndex(index)
   }
 
-  function dismissOnVerticalSwipe(direction) {
-    const isZoomed = galleryRef.current.getState().scale > 1
-    if (!isZoomed && (direction === 'up' || direction === 'down')) onDismiss()
+  function dismissAfterPull({ translateY, released }) {
+    'worklet'
+    // Gallery reports `released` on every frame of the animation that follows the pull.
+    if (!released || Math.abs(translateY) < DISMISS_DISTANCE || isDismissed.get()) return
+    isDismissed.set(true)
+    scheduleOnRN(onDismiss)
   }
 
   const renderPage = (photo, index) => (
@@ -109,7 +116,7 @@ export function PhotoGallery({ photos, initialPhotoId, onDismiss }) {
           gap={SPACING.lg}
           tapOnEdgeToItem={false}
           onIndexChange={setPageIndex}
-          onSwipe={dismissOnVerticalSwipe}
+          onVerticalPull={dismissAfterPull}
         />
       </Portal.Host>
       {photos.length > 1 && <PageControls pageIndex={pageIndex} pageCount={photos.length} onSelect={selectPage} />}
