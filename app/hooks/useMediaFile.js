@@ -11,7 +11,7 @@ const LOADING_FILE = { status: 'loading', uri: null }
  *   `failed` means that `retry` may help. Call `markUnreadable` when the file cannot be decoded.
  */
 export function useMediaFile({ id, kind }, variant) {
-  const { mediaFileStore, syncStore } = useStores()
+  const { mediaFileStore, syncStore, backupStore } = useStores()
   const [attemptCount, retry] = useReducer(count => count + 1, 0)
   const [loadedFile, setLoadedFile] = useState(null)
   // A recycled list row keeps its state, so a result counts only for the request that produced it.
@@ -26,15 +26,15 @@ export function useMediaFile({ id, kind }, variant) {
     return () => controller.abort()
   }, [mediaFileStore, id, kind, variant, requestKey])
 
-  // After a sync the network is back, and the other phone may have finished its upload.
+  // After a sync the other phone may have finished its upload, and a restore may have brought the file back.
   const isUnavailable = status === 'failed' || status === 'missing'
   useEffect(() => {
     if (isUnavailable)
       return reaction(
-        () => syncStore.lastSyncAt,
+        () => [syncStore.lastSyncAt, backupStore.restoreFlow.restoreCount],
         () => retry(),
       )
-  }, [syncStore, isUnavailable])
+  }, [syncStore, backupStore, isUnavailable])
 
   const markUnreadable = () => setLoadedFile({ status: 'missing', uri: null, requestKey })
   return { status, uri, retry, markUnreadable }

@@ -71,7 +71,7 @@ test('adds a dish with photos and a video, then finds, edits and deletes it', as
   await getButton(page, 'Back').click()
   await page.getByRole('tab', { name: 'Search' }).click()
   await page.getByLabel('Search dishes').fill('salt')
-  await getButton(page, /^Chicken curry, .*4 stars, #Weeknight/).click()
+  await getButton(page, /^Chicken curry, .*#Weeknight.*4 stars/).click()
 
   await getButton(page, 'Edit').click()
   await getInput(page, 'Dish name').fill('Beef curry')

@@ -27,7 +27,7 @@ describe('the Journal', () => {
     await renderApp({ seed: seedDishes })
 
     expect(
-      await screen.findByRole('button', { name: 'Mapo tofu, Wed, Jan 6, 4 stars, #Spicy #Tofu #Quick' }),
+      await screen.findByRole('button', { name: 'Mapo tofu, Wed, Jan 6, #Spicy #Tofu #Quick, 4 stars' }),
     ).toBeOnTheScreen()
   })
 

@@ -1,5 +1,5 @@
-import { useRef, useState } from 'react'
-import { TextInput, View } from 'react-native'
+import { useImperativeHandle, useRef, useState } from 'react'
+import { TextInput, useWindowDimensions, View } from 'react-native'
 
 import { useTranslator } from '../../context/AppContext'
 import { createStylesHook, useTheme } from '../../hooks/useTheme'
@@ -9,10 +9,22 @@ import { MAX_FONT_SCALE } from './AppText'
 import { Field } from './Field'
 
 /**
+ * Returns a copy of `text` for `defaultValue`, and the function that refreshes it. A native input reverts to its
+ * `defaultValue` when its text style changes, so the copy is also refreshed whenever that is about to happen.
+ */
+function useTextSnapshot(text) {
+  const styleKey = [useTheme().isDark, useTranslator().language, useWindowDimensions().fontScale].join()
+  const [snapshot, setSnapshot] = useState({ styleKey, text })
+  if (snapshot.styleKey !== styleKey) setSnapshot({ styleKey, text })
+  return [snapshot.text, () => setSnapshot({ styleKey, text })]
+}
+
+/**
  * A text input in a rounded box, between optional `leading` and `trailing` elements. Use it with `defaultValue`: on iOS,
  * `value` and `maxLength` break Japanese composition. For the same reason its font changes only when it loses focus.
  */
 export function TextBox({
+  ref,
   label,
   variant,
   hasError,
@@ -29,13 +41,25 @@ export function TextBox({
   const styles = useStyles()
   const { colors } = useTheme()
   const { language } = useTranslator()
-  const latestText = useRef(defaultValue)
-  const [hasJapaneseText, setHasJapaneseText] = useState(() => containsJapanese(defaultValue))
+  const inputRef = useRef(null)
+  const [latestText, setLatestText] = useState(defaultValue)
+  const [snapshotText, refreshSnapshot] = useTextSnapshot(latestText)
   const [isFocused, setIsFocused] = useState(false)
-  const { lineHeight, ...font } = getTextStyle({ variant, isJapanese: language === 'ja' || hasJapaneseText })
+  const { lineHeight, ...font } = getTextStyle({
+    variant,
+    isJapanese: language === 'ja' || containsJapanese(snapshotText),
+  })
+
+  useImperativeHandle(ref, () => ({
+    focus: () => inputRef.current.focus(),
+    clear() {
+      inputRef.current.clear()
+      setLatestText('')
+    },
+  }))
 
   function handleChangeText(text) {
-    latestText.current = text
+    setLatestText(text)
     onChangeText?.(text)
   }
 
@@ -46,7 +70,7 @@ export function TextBox({
 
   function handleBlur(event) {
     setIsFocused(false)
-    setHasJapaneseText(containsJapanese(latestText.current))
+    refreshSnapshot()
     onBlur?.(event)
   }
 
@@ -54,8 +78,9 @@ export function TextBox({
     <View style={[styles.box, isFocused && styles.focused, hasError && styles.invalid, style]}>
       {leading}
       <TextInput
+        ref={inputRef}
         aria-label={label}
-        defaultValue={defaultValue}
+        defaultValue={snapshotText}
         maxFontSizeMultiplier={MAX_FONT_SCALE}
         placeholderTextColor={colors.textMuted}
         cursorColor={colors.primary}

@@ -12,8 +12,17 @@ import { Thumbnail } from './Thumbnail'
 
 const MAX_SHOWN_TAG_COUNT = 3
 
-/** A `DishSummary` in a list. `onPress` receives the dish's id; the children follow the tags. */
-export const DishRow = memo(function DishRow({ dish, dateFormat = 'weekdayMonthDay', hint, onPress, children }) {
+/**
+ * A `DishSummary` in a list. `onPress` receives the dish's id. The children follow the tags, and a screen reader speaks
+ * `childrenText` for them.
+ */
+export const DishRow = memo(function DishRow({
+  dish,
+  dateFormat = 'weekdayMonthDay',
+  childrenText,
+  onPress,
+  children,
+}) {
   const styles = useStyles()
   const { t, formatDate } = useTranslator()
   const dateText = formatDate(dish.cookedOn, dateFormat)
@@ -24,16 +33,16 @@ export const DishRow = memo(function DishRow({ dish, dateFormat = 'weekdayMonthD
   const labelParts = [
     dish.name,
     dateText,
-    t('dish.rating', { count: dish.rating }),
     tagText,
+    childrenText,
     getSyncNoticeText(dish.syncState, t),
+    t('dish.rating', { count: dish.rating }),
   ]
 
   return (
     <Touchable
       testID='dish-row'
       label={labelParts.filter(Boolean).join(', ')}
-      accessibilityHint={hint}
       onPress={() => onPress(dish.id)}
       style={styles.row}
     >

@@ -21,7 +21,7 @@ function ThumbnailImage({ media, iconSize }) {
   return (
     <Image
       testID='thumbnail-image'
-      alt=''
+      accessibilityLabel=''
       source={{ uri }}
       recyclingKey={media.id}
       // A disk cache would keep a copy of a deleted photo.

@@ -1,8 +1,6 @@
 import { reaction } from 'mobx'
 import { useEffect, useRef, useState } from 'react'
-import { useWindowDimensions } from 'react-native'
 
-import { useTheme } from '../../hooks/useTheme'
 import { TextBox } from '../core/TextField'
 
 /**
@@ -11,13 +9,7 @@ import { TextBox } from '../core/TextField'
  */
 export function FormTextBox({ form, field, ...textBoxProps }) {
   const inputRef = useRef(null)
-
-  // A native input reverts to `defaultValue` when its text style changes: with the color scheme, with the system's text
-  // size, and on blur, when `TextBox` picks its font. At those moments `defaultValue` must be the current text.
-  const styleKey = `${useTheme().isDark}/${useWindowDimensions().fontScale}`
-  const createSnapshot = () => ({ styleKey, text: form.values[field] })
-  const [snapshot, setSnapshot] = useState(createSnapshot)
-  if (snapshot.styleKey !== styleKey) setSnapshot(createSnapshot())
+  const [initialText] = useState(() => form.values[field])
 
   useEffect(
     () =>
@@ -31,9 +23,8 @@ export function FormTextBox({ form, field, ...textBoxProps }) {
   return (
     <TextBox
       ref={inputRef}
-      defaultValue={snapshot.text}
+      defaultValue={initialText}
       onChangeText={text => form.setValue(field, text)}
-      onBlur={() => setSnapshot(createSnapshot())}
       {...textBoxProps}
     />
   )

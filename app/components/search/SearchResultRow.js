@@ -19,7 +19,12 @@ export const SearchResultRow = observer(function SearchResultRow({ dish, onPress
   const textProps = { variant: 'caption', isJapanese: containsJapanese(excerptText) }
 
   return (
-    <DishRow dish={dish} dateFormat={isThisYear ? 'weekdayMonthDay' : 'medium'} hint={excerptText} onPress={onPress}>
+    <DishRow
+      dish={dish}
+      dateFormat={isThisYear ? 'weekdayMonthDay' : 'medium'}
+      childrenText={excerptText}
+      onPress={onPress}
+    >
       {excerptText !== '' && (
         <AppText numberOfLines={2} {...textProps}>
           {dish.excerpt.map(({ text, isMatch }, index) =>
