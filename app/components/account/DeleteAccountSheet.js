@@ -8,19 +8,49 @@ import { Sheet } from '../core/Sheet'
 import { TextField } from '../core/TextField'
 import { DeviceOnlyNote } from './DeviceOnlyNote'
 
-export function DeleteAccountSheet({ onConfirm, onClose }) {
+function KeywordSheet({ message, onConfirm, onClose }) {
   const { t } = useTranslator()
-  const [shouldKeepCopy, setShouldKeepCopy] = useState(true)
   const [keywordText, setKeywordText] = useState('')
   const [hasSubmitted, setHasSubmitted] = useState(false)
   const isConfirmed = isDeletionKeyword(keywordText)
 
-  function submitDeletion() {
+  function submitKeyword() {
     setHasSubmitted(true)
-    if (isConfirmed) onConfirm({ shouldKeepCopy })
+    if (isConfirmed) onConfirm()
   }
 
   return (
+    <Sheet title={t('account.deleteAccount.keywordTitle')} message={message} onClose={onClose}>
+      <TextField
+        autoFocus
+        label={t('account.deleteAccount.keywordLabel', { keyword: DELETION_KEYWORD })}
+        error={hasSubmitted && !isConfirmed && t('account.deleteAccount.keywordError', { keyword: DELETION_KEYWORD })}
+        keyboardType='ascii-capable'
+        autoCapitalize='characters'
+        autoComplete='off'
+        autoCorrect={false}
+        returnKeyType='done'
+        onChangeText={setKeywordText}
+      />
+      <Button variant='destructive' title={t('account.deleteAccount.confirm')} onPress={submitKeyword} />
+      <Button variant='plain' title={t('common.cancel')} onPress={onClose} />
+    </Sheet>
+  )
+}
+
+/** Asks about the local copy, then for the keyword. One sheet with both would not fit above a small phone's keyboard. */
+export function DeleteAccountSheet({ onConfirm, onClose }) {
+  const { t } = useTranslator()
+  const [shouldKeepCopy, setShouldKeepCopy] = useState(true)
+  const [hasChosen, setHasChosen] = useState(false)
+
+  return hasChosen ? (
+    <KeywordSheet
+      message={t(shouldKeepCopy ? 'account.deleteAccount.keepCopySummary' : 'account.deleteAccount.removeCopySummary')}
+      onConfirm={() => onConfirm({ shouldKeepCopy })}
+      onClose={onClose}
+    />
+  ) : (
     <Sheet title={t('account.deleteAccount.title')} message={t('account.deleteAccount.message')} onClose={onClose}>
       <RadioOption
         title={t('account.deleteAccount.keepCopy')}
@@ -33,17 +63,7 @@ export function DeleteAccountSheet({ onConfirm, onClose }) {
         onPress={() => setShouldKeepCopy(false)}
       />
       <DeviceOnlyNote />
-      <TextField
-        label={t('account.deleteAccount.keywordLabel', { keyword: DELETION_KEYWORD })}
-        error={hasSubmitted && !isConfirmed && t('account.deleteAccount.keywordError', { keyword: DELETION_KEYWORD })}
-        keyboardType='ascii-capable'
-        autoCapitalize='characters'
-        autoComplete='off'
-        autoCorrect={false}
-        returnKeyType='done'
-        onChangeText={setKeywordText}
-      />
-      <Button variant='destructive' title={t('account.deleteAccount.confirm')} onPress={submitDeletion} />
+      <Button variant='destructive' title={t('account.continue')} onPress={() => setHasChosen(true)} />
       <Button variant='plain' title={t('common.cancel')} onPress={onClose} />
     </Sheet>
   )

@@ -11,7 +11,7 @@ import { Sheet } from '../core/Sheet'
 export const MergeSheet = observer(function MergeSheet({ onClose }) {
   const { accountStore, toastStore } = useStores()
   const { t } = useTranslator()
-  const { email, deviceOnlyDishCount, hasOtherAccountDishes } = accountStore
+  const { deviceOnlyDishCount, hasOtherAccountDishes } = accountStore
   const [shouldMerge, setShouldMerge] = useState(!hasOtherAccountDishes)
   const [isSaving, setIsSaving] = useState(false)
 
@@ -25,7 +25,7 @@ export const MergeSheet = observer(function MergeSheet({ onClose }) {
   return (
     <Sheet
       title={t('account.merge.title')}
-      message={t('account.merge.message', { count: deviceOnlyDishCount, email })}
+      message={t('account.merge.message', { count: deviceOnlyDishCount })}
       onClose={onClose}
     >
       {hasOtherAccountDishes && <Banner icon='account-alert-outline' message={t('account.merge.otherAccount')} />}
@@ -41,7 +41,7 @@ export const MergeSheet = observer(function MergeSheet({ onClose }) {
         isSelected={!shouldMerge}
         onPress={() => setShouldMerge(false)}
       />
-      <Button title={t('account.merge.confirm')} isLoading={isSaving} onPress={saveChoice} />
+      <Button title={t('account.continue')} isLoading={isSaving} onPress={saveChoice} />
       {onClose && <Button variant='plain' title={t('common.cancel')} onPress={onClose} />}
     </Sheet>
   )

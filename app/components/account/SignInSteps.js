@@ -20,6 +20,22 @@ function StepHeading({ title, message }) {
   )
 }
 
+const ResendControl = observer(function ResendControl({ form }) {
+  const { t } = useTranslator()
+  return form.remainingCooldownSec > 0 ? (
+    <AppText color='textMuted' style={styles.cooldown}>
+      {t('account.code.cooldown', { count: form.remainingCooldownSec })}
+    </AppText>
+  ) : (
+    <Button
+      variant='link'
+      title={t('account.code.resend')}
+      isLoading={form.activeRequest === 'sendCode'}
+      onPress={form.resendCode}
+    />
+  )
+})
+
 /** `form` is a `SignInForm`. */
 export const EmailStep = observer(function EmailStep({ form }) {
   const { t } = useTranslator()
@@ -48,7 +64,7 @@ export const EmailStep = observer(function EmailStep({ form }) {
 /** `form` is a `SignInForm`. */
 export const CodeStep = observer(function CodeStep({ form }) {
   const { t } = useTranslator()
-  const { lastMail, activeRequest, remainingCooldownSec } = form
+  const { lastMail, activeRequest } = form
   return (
     <>
       <StepHeading title={t('account.code.title')} message={t('account.code.message', { email: lastMail.email })} />
@@ -66,13 +82,7 @@ export const CodeStep = observer(function CodeStep({ form }) {
       />
       <Button title={t('account.signIn')} isLoading={activeRequest === 'verifyCode'} onPress={form.submitCode} />
       <View>
-        <Button
-          variant='link'
-          title={t('account.code.resend', { count: remainingCooldownSec })}
-          isLoading={activeRequest === 'sendCode'}
-          isDisabled={remainingCooldownSec > 0}
-          onPress={form.resendCode}
-        />
+        <ResendControl form={form} />
         <Button
           variant='link'
           title={t('account.code.changeEmail')}
@@ -87,5 +97,6 @@ export const CodeStep = observer(function CodeStep({ form }) {
 const styles = StyleSheet.create({
   heading: { gap: SPACING.sm, paddingTop: SPACING.lg, paddingBottom: SPACING.sm },
   headingText: { textAlign: 'center' },
+  cooldown: { minHeight: 48, paddingVertical: SPACING.md, textAlign: 'center' },
   code: { fontSize: 25, letterSpacing: SPACING.sm, textAlign: 'center' },
 })

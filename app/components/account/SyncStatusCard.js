@@ -10,7 +10,6 @@ import { AccountCard, CardText } from './AccountCard'
 import { getSyncIndicator } from './syncIndicator'
 
 function formatLastSync(lastSyncAt, today, { t, formatTimestamp }) {
-  if (lastSyncAt === null) return t('sync.lastSync.never')
   const syncedOn = toCalendarDate(lastSyncAt)
   const time = formatTimestamp(lastSyncAt, 'time')
   if (syncedOn === today) return t('sync.lastSync.today', { time })
@@ -63,11 +62,10 @@ export const SyncStatusCard = observer(function SyncStatusCard() {
         {t(`sync.summary.${status}`, { count: syncStore.pendingCount })}
       </CardText>
       {causeMessageKey && <CardText variant='label'>{t(causeMessageKey)}</CardText>}
-      {syncStore.progress ? (
-        <SyncProgress {...syncStore.progress} />
-      ) : (
+      {syncStore.lastSyncAt !== null && (
         <CardText variant='caption'>{formatLastSync(syncStore.lastSyncAt, dateStore.today, translator)}</CardText>
       )}
+      {syncStore.progress && <SyncProgress {...syncStore.progress} />}
     </AccountCard>
   )
 })

@@ -4,7 +4,7 @@ const ICONS = {
   syncing: 'cloud-sync-outline',
   synced: 'cloud-check-outline',
   pending: 'cloud-upload-outline',
-  error: 'cloud-alert',
+  error: 'cloud-alert-outline',
 }
 
 /** With nothing to send, `SyncStore.status` is `synced` although the device may still lack the server's changes. */

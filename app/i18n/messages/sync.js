@@ -20,7 +20,6 @@ export default {
     offlineCause: 'You’re offline. Sync carries on once you’re connected.',
     failedRecordsCause: 'Some changes haven’t reached your account. Okawari will keep trying.',
     lastSync: {
-      never: 'Not synced yet',
       today: 'Last synced today at %{time}',
       yesterday: 'Last synced yesterday at %{time}',
       date: 'Last synced %{date} at %{time}',
@@ -56,7 +55,6 @@ export default {
     offlineCause: 'オフラインです。接続が戻ると、自動で同期します。',
     failedRecordsCause: '一部の変更を送信できていません。自動で再試行します。',
     lastSync: {
-      never: 'まだ同期していません',
       today: '最終同期：今日 %{time}',
       yesterday: '最終同期：昨日 %{time}',
       date: '最終同期：%{date} %{time}',
