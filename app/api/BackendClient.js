@@ -1,7 +1,7 @@
 import { httpsCallableFromURL } from 'firebase/functions'
 
 import { CloudError } from '../domain/cloudError'
-import { toCloudError } from './toCloudError'
+import { toCloudError } from './errorMapping'
 
 /** Gives every request its timeout, its session check and its `CloudError`. */
 export class BackendClient {

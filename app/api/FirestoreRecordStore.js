@@ -14,40 +14,39 @@ import {
 } from 'firebase/firestore/lite'
 
 import { CloudError } from '../domain/cloudError'
-import { groupByKey, splitIntoChunks } from '../domain/collections'
 import { parseSyncedRecord } from '../domain/tombstones'
-
-const MAX_IN_FILTER_SIZE = 30
+import { fetchRecordVersions } from './fetchRecordVersions'
 
 function readRevisionCounter(snapshot) {
   return snapshot.get('revisionCounter') ?? 0
 }
 
-function getPushResult({ entity, record }, storedFields) {
-  if (!storedFields) return { isWritten: true, hasReplacedDeletion: false }
-  if (record.updatedAt > storedFields.updatedAt) {
-    return { isWritten: true, hasReplacedDeletion: record.deletedAt === null && storedFields.deletedAt !== null }
+async function getPushResult(transaction, { entity, record, reference }, storedVersion) {
+  if (!storedVersion) return { isWritten: true, hasReplacedDeletion: false }
+  if (record.updatedAt > storedVersion.updatedAt) {
+    return { isWritten: true, hasReplacedDeletion: record.deletedAt === null && storedVersion.deletedAt !== null }
   }
-  const storedRecord = parseSyncedRecord(entity, storedFields)
+  const storedRecord = parseSyncedRecord(entity, (await transaction.get(reference)).data())
   if (!storedRecord) throw new CloudError('refused', `The server's newer version of ${entity}/${record.id} is invalid`)
   return { isWritten: false, record: storedRecord }
 }
 
 /** The `RecordStore` service, over the collections under `users/{uid}`. */
 export class FirestoreRecordStore {
-  constructor({ firestore, client }) {
+  constructor({ firestore, restApi, client }) {
     this.firestore = firestore
+    this.restApi = restApi
     this.client = client
   }
 
   pushRecords(uid, items) {
-    return this.client.runUserRequest(async ({ signal }) => {
+    return this.client.runUserRequest(async request => {
       try {
-        return await this.#runPushTransaction(uid, items, signal)
+        return await this.#runPushTransaction(uid, items, request)
       } catch (error) {
         if (error.code !== 'permission-denied') throw error
         // The rules deny a record that another device replaced after it was read, and the SDK does not retry a denial.
-        return this.#runPushTransaction(uid, items, signal)
+        return this.#runPushTransaction(uid, items, request)
       }
     })
   }
@@ -73,42 +72,34 @@ export class FirestoreRecordStore {
     }
   }
 
-  #runPushTransaction(uid, items, signal) {
+  #runPushTransaction(uid, items, request) {
     return runTransaction(this.firestore, async transaction => {
-      if (signal.aborted) throw new CloudError('unreachable', 'Transaction not retried after its timeout')
-      return this.#writeNewerRecords(transaction, uid, items)
+      if (request.signal.aborted) throw new CloudError('unreachable', 'Transaction not retried after its timeout')
+      return this.#writeNewerRecords(transaction, uid, items, request)
     })
   }
 
-  async #writeNewerRecords(transaction, uid, items) {
+  async #writeNewerRecords(transaction, uid, items, request) {
+    const candidates = items.map(item => ({
+      ...item,
+      reference: doc(this.#getCollection(uid, item.entity), item.record.id),
+    }))
     const counterReference = this.#getCounterReference(uid)
     const revision = readRevisionCounter(await transaction.get(counterReference)) + 1
-    const storedFieldsByPath = await this.#queryStoredFields(uid, items)
+    // Reading outside the transaction is safe from here on: any other push increments the counter, and fails the commit.
+    const documentPaths = candidates.map(({ reference }) => reference.path)
+    const storedVersions = await fetchRecordVersions(this.restApi, documentPaths, request)
+    const results = await Promise.all(
+      candidates.map((candidate, index) => getPushResult(transaction, candidate, storedVersions[index])),
+    )
 
-    const results = items.map(item => {
-      const reference = doc(this.#getCollection(uid, item.entity), item.record.id)
-      const result = getPushResult(item, storedFieldsByPath.get(reference.path))
-      if (result.isWritten) transaction.set(reference, { ...item.record, revision, receivedAt: serverTimestamp() })
-      return result
-    })
-    if (!results.some(result => result.isWritten)) return { revision: null, results }
+    const newerCandidates = candidates.filter((_, index) => results[index].isWritten)
+    if (newerCandidates.length === 0) return { revision: null, results }
+    for (const { record, reference } of newerCandidates) {
+      transaction.set(reference, { ...record, revision, receivedAt: serverTimestamp() })
+    }
     transaction.set(counterReference, { revisionCounter: revision })
     return { revision, results }
-  }
-
-  /**
-   * `transaction.get` costs one request a document, so the records are read by queries outside the transaction. That is
-   * safe once it has read the counter: every new version of a record increments the counter, which fails the commit.
-   */
-  async #queryStoredFields(uid, items) {
-    const queries = [...groupByKey(items, item => item.entity)].flatMap(([entity, entityItems]) => {
-      const recordIds = entityItems.map(item => item.record.id)
-      return splitIntoChunks(recordIds, MAX_IN_FILTER_SIZE).map(chunk =>
-        query(this.#getCollection(uid, entity), where(documentId(), 'in', chunk)),
-      )
-    })
-    const replies = await Promise.all(queries.map(idQuery => getDocs(idQuery)))
-    return new Map(replies.flatMap(reply => reply.docs).map(snapshot => [snapshot.ref.path, snapshot.data()]))
   }
 
   #getCollection(uid, entity) {

@@ -1,11 +1,5 @@
 import { CloudError } from '../domain/cloudError'
-
-const CLOUD_ERROR_CODES = { 400: 'refused', 401: 'unauthenticated', 413: 'refused' }
-
-function assertSuccess(status, key) {
-  if (status >= 200 && status < 300) return
-  throw new CloudError(CLOUD_ERROR_CODES[status] ?? 'unreachable', `HTTP status ${status} for media key ${key}`)
-}
+import { assertHttpSuccess } from './errorMapping'
 
 /** The `MediaStore` service, over the `media` function. */
 export class HttpMediaStore {
@@ -20,7 +14,7 @@ export class HttpMediaStore {
     return this.#runMediaRequest(key, { signal, timeoutMs: this.timeouts.transferMs }, async request => {
       const headers = { ...request.headers, 'Content-Type': 'application/octet-stream' }
       const { status } = await this.fileTransfer.uploadFile({ ...request, headers, uri: localUri })
-      assertSuccess(status, key)
+      assertHttpSuccess(status, `PUT ${key}`)
     })
   }
 
@@ -28,7 +22,7 @@ export class HttpMediaStore {
     return this.#runMediaRequest(key, { signal, timeoutMs: this.timeouts.transferMs }, async request => {
       const { status, uri } = await this.fileTransfer.downloadFile(request)
       if (status === 404) throw new CloudError('notFound', `No file has media key ${key}`)
-      assertSuccess(status, key)
+      assertHttpSuccess(status, `GET ${key}`)
       return uri
     })
   }
@@ -36,7 +30,7 @@ export class HttpMediaStore {
   remove(key) {
     return this.#runMediaRequest(key, {}, async ({ url, headers, signal }) => {
       const { status } = await fetch(url, { method: 'DELETE', headers, signal })
-      assertSuccess(status, key)
+      assertHttpSuccess(status, `DELETE ${key}`)
     })
   }
 

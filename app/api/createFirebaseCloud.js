@@ -36,6 +36,9 @@ export function createFirebaseCloud({ settings, persistence, fileTransfer, appNa
     connectAuthEmulator(auth, `http://${emulatorHost}:${emulatorPorts.auth}`, { disableWarnings: true })
     connectFirestoreEmulator(firestore, emulatorHost, emulatorPorts.firestore)
   }
+  const firestoreUrl = emulatorHost
+    ? `http://${emulatorHost}:${emulatorPorts.firestore}`
+    : 'https://firestore.googleapis.com'
   const functionsUrl = emulatorHost
     ? `http://${emulatorHost}:${emulatorPorts.functions}/${projectId}/${FUNCTIONS_REGION}`
     : `https://${FUNCTIONS_REGION}-${projectId}.cloudfunctions.net`
@@ -43,7 +46,7 @@ export function createFirebaseCloud({ settings, persistence, fileTransfer, appNa
   const client = new BackendClient({ auth, functions: getFunctions(app), functionsUrl, timeouts })
   return {
     auth: new FirebaseAuth({ auth, client, timeouts }),
-    recordStore: new FirestoreRecordStore({ firestore, client }),
+    recordStore: new FirestoreRecordStore({ firestore, restApi: { firestoreUrl, projectId }, client }),
     mediaStore: new HttpMediaStore({ mediaUrl: `${functionsUrl}/media`, client, fileTransfer, timeouts }),
   }
 }
