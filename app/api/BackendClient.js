@@ -44,7 +44,7 @@ export class BackendClient {
     const user = this.auth.currentUser
     if (!user) throw new CloudError('unauthenticated', 'No user is signed in')
     try {
-      return await this.runRequest(async signal => sendRequest({ idToken: await user.getIdToken(), signal }), options)
+      return await this.#runWithIdToken(user, sendRequest, options)
     } catch (error) {
       // The rules and the token refresh answer for a deleted account as they do for a bad record or a revoked session.
       const isDenied = error.code === 'refused' || error.code === 'unauthenticated'
@@ -66,5 +66,17 @@ export class BackendClient {
   async isAccountDeleted(uid) {
     const { isDeleted } = await this.callFunction('getAccountStatus', { uid })
     return isDeleted
+  }
+
+  async #runWithIdToken(user, sendRequest, options) {
+    const runAttempt = ({ forceRefresh }) =>
+      this.runRequest(async signal => sendRequest({ idToken: await user.getIdToken(forceRefresh), signal }), options)
+    try {
+      return await runAttempt({ forceRefresh: false })
+    } catch (error) {
+      if (error.code !== 'unauthenticated' || this.auth.currentUser !== user) throw error
+      // An ID token can expire during a long upload or after a clock change, which does not end the session.
+      return runAttempt({ forceRefresh: true })
+    }
   }
 }

@@ -1,14 +1,17 @@
 import {
   buildItem,
+  downloadBytes,
   expectCloudError,
   expectEveryRequestToFail,
   pullPage,
   pullRecords,
   pushItems,
+  uploadContent,
 } from '../contracts/cloudHelpers'
 import { adminFirestore } from './support/admin'
 import { BackendProxy } from './support/BackendProxy'
 import { createCloud, createSignedInCloud, generateEmail, restartCloud, waitForStoredUser } from './support/clients'
+import { NodeFileTransfer } from './support/NodeFileTransfer'
 
 const SHORT_TIMEOUTS = { requestMs: 100, accountDeletionMs: 100, transferMs: 100 }
 
@@ -69,6 +72,15 @@ describe.each(['down', 'silent'])('with the backend %s', mode => {
 
     await expectCloudError(cloud.recordStore.getRevisionCounter(signedInCloud.uid), 'unreachable')
   })
+})
+
+test('an upload that outlasts its ID token is sent again', async () => {
+  const cloud = await createSignedInCloud()
+  jest.spyOn(NodeFileTransfer.prototype, 'uploadFile').mockResolvedValueOnce({ status: 401 })
+
+  await uploadContent(cloud, 'media-1.full', 'video')
+
+  expect(String(await downloadBytes(cloud, 'media-1.full'))).toBe('video')
 })
 
 describe('an invalid document on the server', () => {
