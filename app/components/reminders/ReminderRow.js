@@ -10,6 +10,8 @@ import { ReminderSwitch } from './ReminderSwitch'
 import { describeReminder, formatReminderTime } from './reminderText'
 import { WeekdaySummary } from './Weekdays'
 
+const WEEKDAYS_HEIGHT = 32
+
 export function ReminderRow({ reminder, errorText, onEdit, onToggle }) {
   const styles = useStyles()
   const translator = useTranslator()
@@ -17,12 +19,18 @@ export function ReminderRow({ reminder, errorText, onEdit, onToggle }) {
   return (
     <View style={styles.card}>
       <View style={styles.row}>
-        <Touchable label={translator.t('reminders.editLabel', { description })} onPress={onEdit} style={styles.summary}>
-          <AppText variant='display' maxFontSizeMultiplier={1.4}>
-            {formatReminderTime(reminder.time, translator)}
-          </AppText>
-          <WeekdaySummary weekdays={reminder.weekdays} />
-        </Touchable>
+        <View style={styles.summary}>
+          <Touchable
+            label={translator.t('reminders.editLabel', { description })}
+            onPress={onEdit}
+            style={styles.editButton}
+          >
+            <AppText variant='display' maxFontSizeMultiplier={1.4}>
+              {formatReminderTime(reminder.time, translator)}
+            </AppText>
+          </Touchable>
+          <WeekdaySummary weekdays={reminder.weekdays} style={styles.weekdays} />
+        </View>
         <ReminderSwitch label={description} isOn={reminder.enabled} onPress={onToggle} />
       </View>
       {errorText && (
@@ -37,6 +45,16 @@ export function ReminderRow({ reminder, errorText, onEdit, onToggle }) {
 const useStyles = createStylesHook(colors => ({
   card: { borderRadius: RADIUS.surface, backgroundColor: colors.surface },
   row: { flexDirection: 'row' },
-  summary: { flex: 1, gap: SPACING.sm, paddingLeft: SPACING.lg, paddingVertical: SPACING.lg },
+  summary: { flex: 1 },
+  editButton: { padding: SPACING.lg, paddingBottom: SPACING.xs + WEEKDAYS_HEIGHT + SPACING.lg },
+  // The initials lie over the button, not in it, because a button's label must repeat all of its text.
+  weekdays: {
+    position: 'absolute',
+    left: SPACING.lg,
+    right: 0,
+    bottom: SPACING.lg,
+    height: WEEKDAYS_HEIGHT,
+    pointerEvents: 'none',
+  },
   error: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.lg },
 }))

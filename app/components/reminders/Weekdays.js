@@ -17,10 +17,10 @@ function WeekdayInitial({ weekday, ...textProps }) {
 }
 
 /** The week's initials, with `weekdays` highlighted. */
-export function WeekdaySummary({ weekdays }) {
+export function WeekdaySummary({ weekdays, style }) {
   const styles = useStyles()
   return (
-    <View aria-hidden style={styles.summary}>
+    <View aria-hidden style={[styles.summary, style]}>
       {WEEKDAYS.map(weekday => {
         const isSelected = weekdays.includes(weekday)
         return (
@@ -66,8 +66,8 @@ export function WeekdayPicker({ weekdays, onChange }) {
 
 const useStyles = createStylesHook(colors => ({
   circle: { aspectRatio: 1, alignItems: 'center', justifyContent: 'center', borderRadius: RADIUS.pill },
-  summary: { flexDirection: 'row', gap: SPACING.xs, maxWidth: 244 },
-  summaryCircle: { flex: 1 },
+  summary: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  summaryCircle: { flex: 1, maxWidth: 30 },
   highlighted: { backgroundColor: colors.primaryContainer },
   picker: { flexDirection: 'row' },
   pickerTarget: { flex: 1, minHeight: MIN_TOUCH_SIZE, alignItems: 'center', justifyContent: 'center' },
