@@ -1,8 +1,10 @@
 import { foldSearchText } from './search'
 
 const MAX_LEADING_CHARACTER_COUNT = 18
+const MAX_LEADING_WIDE_CHARACTER_COUNT = 10
 const MAX_TRAILING_CHARACTER_COUNT = 100
 const ELLIPSIS = '…'
+const WIDE_CHARACTER_PATTERN = /[\u3000-\u9fff]/
 const PARTIAL_WORD_PATTERN = /^[!-~]*[\s、。]*/
 
 // A code point with the accents, voicing marks and Hangul jamo that folding merges into it.
@@ -50,9 +52,10 @@ function narrowLine(line, pattern) {
 }
 
 function shortenLeadingText(characters) {
-  if (characters.length <= MAX_LEADING_CHARACTER_COUNT) return characters.join('')
-  const text = characters.slice(-MAX_LEADING_CHARACTER_COUNT).join('')
-  return ELLIPSIS + text.replace(PARTIAL_WORD_PATTERN, '')
+  const text = characters.join('')
+  const maxCount = WIDE_CHARACTER_PATTERN.test(text) ? MAX_LEADING_WIDE_CHARACTER_COUNT : MAX_LEADING_CHARACTER_COUNT
+  if (characters.length <= maxCount) return text
+  return ELLIPSIS + characters.slice(-maxCount).join('').replace(PARTIAL_WORD_PATTERN, '')
 }
 
 function splitAtMatches(characters, pattern) {

@@ -44,6 +44,10 @@ test('starts a shortened line at a word', () => {
   expect(formatExcerpt('Add nothing, because the cheese is salty', 'salt')).toBe('…the cheese is [salt]y')
 })
 
+test('keeps fewer full-width characters before the match', () => {
+  expect(formatExcerpt('にんじん1本、じゃがいも3個に少し塩', '塩')).toBe('…じゃがいも3個に少し[塩]')
+})
+
 test('shortens a 20,000-character line on both sides', () => {
   const notes = `${'ｶﾞ'.repeat(9_000)}塩${'あ'.repeat(1_999)}`
 

@@ -10,12 +10,12 @@ import { Icon } from '../core/Icon'
 import { IconButton } from '../core/IconButton'
 import { TextBox } from '../core/TextField'
 
-/** Reads the store's `inputText` only when it mounts, so give it `inputRevision` as its key. */
+/** The input is uncontrolled, so give this the store's `inputRevision` as its key. */
 export const SearchBox = observer(function SearchBox() {
   const { searchStore } = useStores()
   const { t } = useTranslator()
   const inputRef = useRef(null)
-  const [initialText] = useState(() => searchStore.inputText)
+  const [defaultText, setDefaultText] = useState(() => searchStore.inputText)
 
   function clearInput() {
     inputRef.current.clear()
@@ -31,11 +31,13 @@ export const SearchBox = observer(function SearchBox() {
         role='searchbox'
         label={t('search.inputLabel')}
         placeholder={t('search.placeholder')}
-        defaultValue={initialText}
+        defaultValue={defaultText}
         hasError={searchStore.isQueryTooLong}
         autoCapitalize='none'
         returnKeyType='search'
         onChangeText={searchStore.setInputText}
+        // On blur the font can change, which makes a native input revert to `defaultValue`.
+        onBlur={() => setDefaultText(searchStore.inputText)}
         onSubmitEditing={() => searchStore.submitQuery()}
         leading={<Icon name='magnify' />}
         trailing={
