@@ -15,7 +15,7 @@ export const SearchBox = observer(function SearchBox() {
   const { searchStore } = useStores()
   const { t } = useTranslator()
   const inputRef = useRef(null)
-  const [defaultText, setDefaultText] = useState(() => searchStore.inputText)
+  const [initialText] = useState(() => searchStore.inputText)
 
   function clearInput() {
     inputRef.current.clear()
@@ -31,13 +31,11 @@ export const SearchBox = observer(function SearchBox() {
         role='searchbox'
         label={t('search.inputLabel')}
         placeholder={t('search.placeholder')}
-        defaultValue={defaultText}
+        defaultValue={initialText}
         hasError={searchStore.isQueryTooLong}
         autoCapitalize='none'
         returnKeyType='search'
         onChangeText={searchStore.setInputText}
-        // On blur the font can change, which makes a native input revert to `defaultValue`.
-        onBlur={() => setDefaultText(searchStore.inputText)}
         onSubmitEditing={() => searchStore.submitQuery()}
         leading={<Icon name='magnify' />}
         trailing={
