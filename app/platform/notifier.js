@@ -1,7 +1,9 @@
+import * as Linking from 'expo-linking'
 import * as Notifications from 'expo-notifications'
 import { Platform } from 'react-native'
 
 const CHANNEL_ID = 'reminders'
+const ANDROID_14_API_LEVEL = 34
 const FOREGROUND_BEHAVIOR = {
   shouldShowBanner: true,
   shouldShowList: true,
@@ -71,15 +73,21 @@ function subscribeToTaps(listener) {
   return () => subscription.remove()
 }
 
+function openExactAlarmSettings() {
+  return Linking.sendIntent('android.settings.REQUEST_SCHEDULE_EXACT_ALARM')
+}
+
 /** @returns {import('../services/deviceServices').Notifier} */
 export function createNotifier() {
   // Without a handler, a notification that is due while the app is open is not shown.
   Notifications.setNotificationHandler({ handleNotification: async () => FOREGROUND_BEHAVIOR })
+  const deniesExactAlarmsByDefault = Platform.OS === 'android' && Platform.Version >= ANDROID_14_API_LEVEL
   return {
     permission: resolvePermission,
     schedule: scheduleWeeklyNotification,
     cancel: Notifications.cancelScheduledNotificationAsync,
     listScheduledIds,
     subscribeToTaps,
+    openExactAlarmSettings: deniesExactAlarmsByDefault ? openExactAlarmSettings : null,
   }
 }

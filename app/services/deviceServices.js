@@ -96,6 +96,9 @@
  * @property {() => Promise<string[]>} listScheduledIds
  * @property {(listener: () => void) => () => void} subscribeToTaps Also reports, once, a tap that launched the app.
  *   Returns the function that unsubscribes.
+ * @property {(() => Promise<void>) | null} openExactAlarmSettings Opens "Alarms & reminders" on Android 14 and later,
+ *   and is `null` elsewhere. Until the user allows the app there, a notification can be an hour late. The app cannot read
+ *   that setting, and it applies only to notifications that are scheduled afterwards.
  */
 
 /**

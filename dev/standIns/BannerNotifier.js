@@ -11,6 +11,7 @@ function getNextOccurrence({ weekday, hour, minute }, afterDate) {
 
 /** A `Notifier` that shows a banner in the page. Its schedule ends with the page; the app reschedules at launch. */
 export class BannerNotifier {
+  openExactAlarmSettings = null
   #timerIds = new Map()
   #tapListeners = new Set()
 

@@ -1,8 +1,10 @@
+import { sendIntent } from 'expo-linking'
 import { Platform } from 'react-native'
 
 import { createNotifier } from '../../app/platform/notifier'
 import * as Notifications from './mocks/notifications'
 
+jest.mock('expo-linking', () => ({ sendIntent: jest.fn() }))
 jest.mock('expo-notifications', () => require('./mocks/notifications'))
 
 const { notificationCenter } = Notifications
@@ -98,6 +100,30 @@ describe('permission', () => {
 
     platformProperty.restore()
     expect(permission).toBe('denied')
+  })
+})
+
+describe('exact alarms', () => {
+  function createNotifierOn(platform, version) {
+    const platformProperty = jest.replaceProperty(Platform, 'OS', platform)
+    const versionGetter = jest.spyOn(Platform, 'Version', 'get').mockReturnValue(version)
+    const notifier = createNotifier()
+    versionGetter.mockRestore()
+    platformProperty.restore()
+    return notifier
+  }
+
+  test('opens the system setting on Android 14', async () => {
+    await createNotifierOn('android', 34).openExactAlarmSettings()
+
+    expect(sendIntent).toHaveBeenCalledWith('android.settings.REQUEST_SCHEDULE_EXACT_ALARM')
+  })
+
+  test.each([
+    ['android', 33],
+    ['ios', '26.0'],
+  ])('offers no setting on %s version %s', (platform, version) => {
+    expect(createNotifierOn(platform, version).openExactAlarmSettings).toBeNull()
   })
 })
 
