@@ -1,5 +1,3 @@
-import fs from 'node:fs'
-
 import { when } from 'mobx'
 
 import { CLEANUP_DELAY_MS } from '../../app/media/MediaLibrary'
@@ -11,43 +9,28 @@ import {
   restoreBackupFile,
 } from '../support/backupHelpers'
 import { addDish, createMediaItem } from '../support/builders'
+import { failEachOperation, interceptOperations, snapshotBeforeEachOperation } from '../support/failureInjection'
 import { createTestDevice, launchDevice } from '../support/testDevice'
-import { createTestServices } from '../support/testServices'
 
-let device, flow, backupFile, backupJournal, originalJournal, originalFiles, beforeOperation
+let device, flow, backupFile, backupJournal, originalJournal, originalFiles
 
-/** Makes the named methods of `target` call `beforeOperation` first. */
-function interceptMethods(target, methodNames) {
-  for (const methodName of methodNames) {
-    const method = target[methodName].bind(target)
-    target[methodName] = async (...parameters) => {
-      beforeOperation?.(methodName)
-      const result = await method(...parameters)
-      if (methodName === 'openReader') return interceptMethods(result, ['read'])
-      return methodName === 'openWriter' ? interceptMethods(result, ['write']) : result
-    }
-  }
-  return target
-}
-
-beforeEach(async () => {
-  beforeOperation = null
-  const sourceDevice = await createTestDevice()
-  await addSampleJournal(sourceDevice)
-  backupFile = await createBackupFile(sourceDevice)
-  backupJournal = await readJournal(sourceDevice)
-
-  const services = createTestServices()
-  interceptMethods(services.fileStorage, ['openReader', 'openWriter', 'moveFile', 'deleteFile'])
-  device = await launchDevice({
-    ...services,
-    openSqlConnection: async () => interceptMethods(await services.openSqlConnection(), ['runAsync', 'execAsync']),
-  })
+async function createTargetDevice() {
+  device = await createTestDevice()
   flow = device.backupStore.restoreFlow
   await addDish(device, { name: 'Soup', tagNames: ['Winter'], media: [await createMediaItem(device)] })
   originalJournal = await readJournal(device)
   originalFiles = listDeviceFiles(device)
+}
+
+beforeEach(async () => {
+  const sourceDevice = await createTestDevice()
+  await addSampleJournal(sourceDevice)
+  backupFile = await createBackupFile(sourceDevice)
+  backupJournal = await readJournal(sourceDevice)
+  await createTargetDevice()
 })
+
+const replaceJournal = () => restoreBackupFile(device, backupFile, 'replace')
 
 async function expectNoChange() {
   await flow.closeFlow()
@@ -55,43 +38,27 @@ async function expectNoChange() {
   expect(listDeviceFiles(device)).toEqual(originalFiles)
 }
 
-/** Resolves to the last step of a restore in which the given file or database operation fails. */
-async function restoreWithFailure(failingOperationNumber) {
-  let operationCount = 0
-  beforeOperation = () => {
-    if (++operationCount === failingOperationNumber) throw new Error('ENOSPC')
-  }
-  const step = await restoreBackupFile(device, backupFile, 'replace')
-  beforeOperation = null
-  return step
-}
+test('restores everything, or changes nothing and names the cause, whichever operation fails', async () => {
+  const restoredJournals = []
 
-test('changes nothing and names the cause, whichever operation before the commit fails', async () => {
-  let operationNumber = 1
-  while ((await restoreWithFailure(operationNumber)).name !== 'restored') {
-    expect(flow.step).toEqual({ name: 'failed', cause: 'storageFull' })
+  const operationCount = await failEachOperation(async runWithFailure => {
+    await createTargetDevice()
+    const step = await runWithFailure(device, replaceJournal)
+    if (step.name === 'restored') return restoredJournals.push(await readJournal(device))
+    expect(step).toEqual({ name: 'failed', cause: 'storageFull' })
     await expectNoChange()
-    operationNumber += 1
-  }
+  })
 
-  expect(operationNumber).toBeGreaterThan(30)
-  expect(await readJournal(device)).toEqual(backupJournal)
-})
+  expect(operationCount - restoredJournals.length).toBeGreaterThan(30)
+  expect(restoredJournals).not.toHaveLength(0)
+  for (const journal of restoredJournals) expect(journal).toEqual(backupJournal)
+}, 180_000)
 
 test('leaves the old or the new journal and no other file, whichever operation the app is killed before', async () => {
-  const killedPhones = []
-  beforeOperation = methodName => {
-    if (methodName === 'read') return
-    const services = createTestServices()
-    const options = { recursive: true, filter: path => path !== device.services.fileStorage.cacheDirectory }
-    fs.cpSync(device.services.fileStorage.rootDirectory, services.fileStorage.rootDirectory, options)
-    killedPhones.push(services)
-  }
+  const snapshots = await snapshotBeforeEachOperation(device, replaceJournal)
 
-  await restoreBackupFile(device, backupFile, 'replace')
-
-  expect(killedPhones.length).toBeGreaterThan(15)
-  for (const services of killedPhones) {
+  expect(snapshots.length).toBeGreaterThan(15)
+  for (const services of snapshots) {
     const relaunchedDevice = await launchDevice(services)
     await services.clock.advanceTime(CLEANUP_DELAY_MS)
     const journal = await readJournal(relaunchedDevice)
@@ -104,9 +71,9 @@ test('leaves the old or the new journal and no other file, whichever operation t
 test.each(['write', 'moveFile'])(
   'changes nothing when the user cancels during the first %s',
   async cancellingMethod => {
-    beforeOperation = methodName => methodName === cancellingMethod && flow.cancelTask()
+    const cancelAtMethod = methodName => methodName === cancellingMethod && flow.cancelTask()
 
-    expect(await restoreBackupFile(device, backupFile, 'replace')).toBeNull()
+    expect(await interceptOperations(device, replaceJournal, cancelAtMethod)).toBeNull()
 
     await expectNoChange()
   },
@@ -139,7 +106,7 @@ test('retries a failed restore without picking the file again', async () => {
 
 test('keeps extracted files from a clean-up that runs before the commit', async () => {
   const { fileStorage } = device.services
-  const moveFile = fileStorage.moveFile
+  const moveFile = fileStorage.moveFile.bind(fileStorage)
   fileStorage.moveFile = async (sourcePath, destinationPath) => {
     await moveFile(sourcePath, destinationPath)
     await device.mediaLibrary.deleteOrphanedFiles()
