@@ -58,8 +58,11 @@ describe('Android', () => {
     ])
   })
 
-  test('turns automatic backup off', () => {
-    expect(AndroidConfig.Manifest.getMainApplicationOrThrow(android.manifest).$['android:allowBackup']).toBe('false')
+  test('turns automatic backup off, whatever a library declares', () => {
+    expect(AndroidConfig.Manifest.getMainApplicationOrThrow(android.manifest).$).toMatchObject({
+      'android:allowBackup': 'false',
+      'tools:replace': 'android:allowBackup',
+    })
   })
 })
 
