@@ -1,5 +1,5 @@
 import { Directory, File, FileMode, Paths } from 'expo-file-system'
-import { deleteAsync, readDirectoryAsync } from 'expo-file-system/legacy'
+import { deleteAsync, getFreeDiskStorageAsync, getInfoAsync, readDirectoryAsync } from 'expo-file-system/legacy'
 
 import { deleteTemporaryFile } from './temporaryFiles'
 
@@ -38,15 +38,16 @@ export const fileStorage = {
   importFile: moveIntoStorage,
   moveFile: (sourcePath, destinationPath) => moveIntoStorage(getUri(sourcePath), destinationPath),
   deleteTemporaryFile,
-  getFreeBytes: async () => Paths.availableDiskSpace,
+  // On iOS, `Paths.availableDiskSpace` leaves out the gigabytes of caches that the system purges on demand.
+  getFreeBytes: getFreeDiskStorageAsync,
 
+  // The next four use the legacy API, which works on a native thread. `size`, `delete` and `list` of the current API are
+  // synchronous, and would freeze the interface over a journal's thousands of files.
   async getFileSize(path) {
-    const file = new File(getUri(path))
-    return file.exists ? file.size : null
+    const { exists, size } = await getInfoAsync(getUri(path))
+    return exists ? size : null
   },
 
-  // The next three use the legacy API, which works on a native thread. `delete` and `list` of the current API are
-  // synchronous, and would freeze the interface over a journal's thousands of files.
   deleteFile: path => deleteAsync(getUri(path), { idempotent: true }),
   deleteDirectory: path => deleteAsync(getUri(path), { idempotent: true }),
 

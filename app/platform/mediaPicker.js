@@ -1,9 +1,8 @@
-import { isValid } from 'date-fns/isValid'
 import { File } from 'expo-file-system'
 import * as ImagePicker from 'expo-image-picker'
 
-import { parseCalendarDate } from '../domain/calendarDate'
 import { MAX_VIDEO_DURATION_SEC } from '../domain/limits'
+import { parseExifDate } from './exifDate'
 
 const CAMERA_OPTIONS = {
   photo: { mediaTypes: ['images'] },
@@ -16,12 +15,6 @@ const LIBRARY_OPTIONS = {
   exif: true,
 }
 const PERMISSION_DENIED_RESULT = { status: 'permissionDenied', assets: [] }
-
-/** `DateTimeOriginal` is local time, as `2025:03:01 19:30:00`. A camera without a clock writes zeros or spaces. */
-function parseExifDate(dateTimeOriginal) {
-  const calendarDate = dateTimeOriginal?.match(/^\d{4}[:-]\d{2}[:-]\d{2}/)?.[0].replaceAll(':', '-')
-  return calendarDate && isValid(parseCalendarDate(calendarDate)) ? calendarDate : null
-}
 
 function toPickedAsset({ uri, type, duration, exif }) {
   const isVideo = type === 'video'

@@ -1,30 +1,15 @@
 import { Directory, File, Paths } from 'expo-file-system'
-import { deleteAsync, readDirectoryAsync } from 'expo-file-system/legacy'
 
 import { fileStorage } from '../../app/platform/fileStorage'
-import { deleteAllFiles, listCacheUris, writeCacheFile, writeFile } from './mocks/files'
+import { describeFileStorageContract } from '../contracts/fileStorageContract'
+import { deleteAllFiles, writeCacheFile, writeFile } from './mocks/files'
+import { getFreeDiskStorageAsync } from './mocks/legacyFileSystem'
 
-const storeFile = (path, content = 'content') => fileStorage.importFile(writeCacheFile(content), path)
-const readStoredText = path => new File(fileStorage.getUri(path)).textSync()
-
-beforeAll(() => {
-  // The presets stub the legacy API. These implementations connect it to the in-memory file system.
-  readDirectoryAsync.mockImplementation(async uri => new Directory(uri).list().map(entry => entry.name))
-  deleteAsync.mockImplementation(async (uri, { idempotent }) => {
-    const { exists, isDirectory } = Paths.info(uri)
-    const entry = isDirectory ? new Directory(uri) : new File(uri)
-    if (exists || !idempotent) entry.delete()
-  })
-})
+jest.mock('expo-file-system/legacy', () => require('./mocks/legacyFileSystem'))
 
 beforeEach(deleteAllFiles)
 
-test('moves an imported file from the cache to the document directory', async () => {
-  await storeFile('media/a.jpg', 'photo')
-
-  expect(new File(Paths.document, 'journal/media/a.jpg').textSync()).toBe('photo')
-  expect(listCacheUris()).toEqual([])
-})
+describeFileStorageContract(() => ({ fileStorage, createTemporaryFile: writeCacheFile }))
 
 test('resolves a path against the current document directory', () => {
   const documentGetter = jest.spyOn(Paths, 'document', 'get').mockReturnValue(new Directory('file:///moved/Documents/'))
@@ -35,54 +20,11 @@ test('resolves a path against the current document directory', () => {
   expect(uri).toBe('file:///moved/Documents/journal/media/a.jpg')
 })
 
-test('replaces the destination of a move', async () => {
-  await storeFile('media/a.jpg', 'old')
-  await storeFile('staging/a.jpg', 'new')
+test('counts the space that iOS can purge as free', async () => {
+  const purgeableBytes = 8e9
+  getFreeDiskStorageAsync.mockResolvedValueOnce(Paths.availableDiskSpace + purgeableBytes)
 
-  await fileStorage.moveFile('staging/a.jpg', 'media/a.jpg')
-
-  expect(readStoredText('media/a.jpg')).toBe('new')
-  expect(await fileStorage.listFileNames('staging')).toEqual([])
-})
-
-test('keeps the destination when the source of a move is missing', async () => {
-  await storeFile('media/a.jpg', 'old')
-
-  await expect(fileStorage.moveFile('staging/a.jpg', 'media/a.jpg')).rejects.toThrow('sourceUri does not exist')
-
-  expect(readStoredText('media/a.jpg')).toBe('old')
-})
-
-test('distinguishes an empty file from a missing one', async () => {
-  await storeFile('media/empty.jpg', '')
-
-  expect(await fileStorage.getFileSize('media/empty.jpg')).toBe(0)
-  expect(await fileStorage.getFileSize('media/missing.jpg')).toBeNull()
-})
-
-test('deletes one file', async () => {
-  await storeFile('media/a.jpg')
-  await storeFile('media/b.jpg')
-
-  await fileStorage.deleteFile('media/a.jpg')
-
-  expect(await fileStorage.listFileNames('media')).toEqual(['b.jpg'])
-})
-
-test('deletes a directory recursively', async () => {
-  await storeFile('staging/media/a.jpg')
-
-  await fileStorage.deleteDirectory('staging')
-
-  expect(await fileStorage.listFileNames('staging/media')).toEqual([])
-})
-
-test.each([
-  ['deleteFile', 'media/missing.jpg'],
-  ['deleteDirectory', 'missing'],
-  ['deleteTemporaryFile', 'file:///mock/cache/missing.jpg'],
-])('%s accepts a missing entry', async (method, target) => {
-  await expect(fileStorage[method](target)).resolves.toBeUndefined()
+  expect(await fileStorage.getFreeBytes()).toBeGreaterThanOrEqual(purgeableBytes)
 })
 
 test.each(['file:///mock/cache/ImagePicker/a.jpg', 'file:///mock/tmp/a.mp4', 'file:///private/mock/tmp/Inbox/a.zip'])(
@@ -105,26 +47,6 @@ test.each([
   await fileStorage.deleteTemporaryFile(uri)
 
   expect(new File(uri).exists).toBe(true)
-})
-
-test('replaces a file with the chunks that are written to it', async () => {
-  await storeFile('backups/a.zip', 'an earlier and longer file')
-
-  const writer = await fileStorage.openWriter('backups/a.zip')
-  await writer.write(new TextEncoder().encode('abc'))
-  await writer.write(new TextEncoder().encode('def'))
-  await writer.close()
-
-  expect(readStoredText('backups/a.zip')).toBe('abcdef')
-})
-
-test('reads concurrent ranges, and fewer bytes at the end of the file', async () => {
-  const reader = await fileStorage.openReader(writeCacheFile(Uint8Array.of(1, 2, 3, 4, 5)))
-
-  const ranges = await Promise.all([reader.read(3, 10), reader.read(0, 2)])
-
-  expect(reader.size).toBe(5)
-  expect(ranges).toEqual([Uint8Array.of(4, 5), Uint8Array.of(1, 2)])
 })
 
 test('lets a timer run during a long sequence of reads', async () => {
