@@ -2,6 +2,11 @@ import { action, makeObservable, observable } from 'mobx'
 
 import { isStorageFullError } from '../domain/storageError'
 
+/** Returns the key of the message for an `error` that has no message of its own. */
+export function getFailureMessageKey(error) {
+  return isStorageFullError(error) ? 'common.storageFull' : 'common.actionFailed'
+}
+
 export class ToastStore {
   /** @type {{ id: number, messageKey: string, values?: object } | null} */
   toast = null
@@ -25,7 +30,7 @@ export class ToastStore {
       await promise
       return true
     } catch (error) {
-      this.showToast(isStorageFullError(error) ? 'common.storageFull' : 'common.actionFailed')
+      this.showToast(getFailureMessageKey(error))
       return false
     }
   }

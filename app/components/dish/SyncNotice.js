@@ -7,7 +7,7 @@ import { Icon } from '../core/Icon'
 
 const NOTICES = {
   deviceOnly: { icon: 'cellphone', color: 'textMuted', messageKey: 'dish.deviceOnly' },
-  error: { icon: 'cloud-alert', color: 'error', messageKey: 'dish.syncError' },
+  error: { icon: 'cloud-alert-outline', color: 'error', messageKey: 'dish.syncError' },
 }
 
 export function getSyncNoticeText(syncState, t) {
