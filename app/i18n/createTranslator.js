@@ -5,11 +5,14 @@ import { MESSAGES } from './messages'
 
 export const LANGUAGES = ['ja', 'en']
 
-/** Returns `t(key, values)` and the date and number formatters of one of `LANGUAGES`. */
-export function createTranslator(language) {
+// `Intl` throws for a malformed region, and Android can report an empty one.
+const REGION_CODE_PATTERN = /^([A-Z]{2}|\d{3})$/
+
+/** Returns `t(key, values)` for one of `LANGUAGES`, and its date and number formatters for the optional `regionCode`. */
+export function createTranslator(language, regionCode) {
   const i18n = new I18n(MESSAGES, { locale: language })
   i18n.pluralization.register('ja', (_, count) => (count === 0 ? ['zero', 'other'] : ['other']))
-  const formatters = createFormatters(language)
+  const formatters = createFormatters(REGION_CODE_PATTERN.test(regionCode) ? `${language}-${regionCode}` : language)
   const interpolate = i18n.interpolate
   // The plural form is chosen from the number; the text shows it with digit grouping.
   i18n.interpolate = (instance, message, values) =>

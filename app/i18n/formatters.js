@@ -25,15 +25,15 @@ function toUtcWallTime(date) {
   return Date.UTC(date.getFullYear(), date.getMonth(), date.getDate(), date.getHours(), date.getMinutes())
 }
 
-export function createFormatters(language) {
+export function createFormatters(locale) {
   // Creating an Intl formatter is slow on Hermes, so each is cached. A cached one keeps the time zone that it was
   // created in, so they are pinned to UTC and stay right after the phone changes zone.
   const dateFormatters = {}
-  const numberFormatter = new Intl.NumberFormat(language, { maximumFractionDigits: 1 })
+  const numberFormatter = new Intl.NumberFormat(locale, { maximumFractionDigits: 1 })
 
   /** Formats a `Date` or timestamp. `formatName` is a key of `DATE_FORMATS`. */
   function formatTimestamp(dateOrTimestamp, formatName) {
-    dateFormatters[formatName] ??= new Intl.DateTimeFormat(language, { ...DATE_FORMATS[formatName], timeZone: 'UTC' })
+    dateFormatters[formatName] ??= new Intl.DateTimeFormat(locale, { ...DATE_FORMATS[formatName], timeZone: 'UTC' })
     return dateFormatters[formatName].format(toUtcWallTime(new Date(dateOrTimestamp)))
   }
 
@@ -52,5 +52,10 @@ export function createFormatters(language) {
     return `${formatNumber(value < 10 ? value : Math.round(value))} ${unit.name}`
   }
 
-  return { formatTimestamp, formatDate, formatNumber, formatBytes }
+  /** Returns whether the `time` format runs from 0:00 to 23:59. */
+  function has24HourClock() {
+    return formatTimestamp(new Date(2000, 0, 1, 13), 'time').startsWith('13')
+  }
+
+  return { has24HourClock, formatTimestamp, formatDate, formatNumber, formatBytes }
 }

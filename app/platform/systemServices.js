@@ -16,10 +16,6 @@ const appLifecycle = {
   },
 }
 
-const localization = {
-  getLanguageCodes: () => getLocales().flatMap(locale => locale.languageCode ?? []),
-}
-
 // Haptic feedback is optional, so a rejection from a device without a vibrator is discarded.
 const haptics = {
   playSelection: () => void Promise.allSettled([Haptics.selectionAsync()]),
@@ -38,7 +34,7 @@ const clock = {
 export const systemServices = {
   appLifecycle,
   settingsStorage: AsyncStorage,
-  localization,
+  localization: { getLocales },
   haptics,
   clock,
   generateId: randomUUID,

@@ -11,7 +11,8 @@
  * @property {Connectivity} connectivity
  * @property {AppLifecycle} appLifecycle
  * @property {SettingsStorage} settingsStorage
- * @property {{ getLanguageCodes: () => string[] }} localization System languages in order of preference, such as `ja`.
+ * @property {{ getLocales: () => { languageCode, regionCode }[] }} localization System locales in order of preference,
+ *   such as `en` and `GB`. Either code can be `null`.
  * @property {{ openUrl: (url: string) => Promise<void>, openSettings: () => Promise<void> }} linking
  * @property {{ playSelection: () => void, playSuccess: () => void }} haptics
  * @property {Clock} clock

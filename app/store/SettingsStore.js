@@ -8,7 +8,7 @@ const FALLBACK_LANGUAGE = 'en'
 export class SettingsStore {
   /** One of `LANGUAGES`, or `system`. */
   languageSetting = 'system'
-  systemLanguage = FALLBACK_LANGUAGE
+  systemLocales = []
 
   constructor({ settingsStorage, localization, appLifecycle }) {
     this.settingsStorage = settingsStorage
@@ -16,21 +16,28 @@ export class SettingsStore {
     this.appLifecycle = appLifecycle
     makeObservable(this, {
       languageSetting: observable,
-      systemLanguage: observable,
+      systemLocales: observable.ref,
       language: computed,
+      regionCode: computed,
       translator: computed({ keepAlive: true }),
-      readSystemLanguage: action,
+      readSystemLocales: action,
       setLanguageSetting: action,
     })
-    this.readSystemLanguage()
+    this.readSystemLocales()
   }
 
   get language() {
-    return LANGUAGES.includes(this.languageSetting) ? this.languageSetting : this.systemLanguage
+    const preferredCodes = [this.languageSetting, ...this.systemLocales.map(locale => locale.languageCode)]
+    return preferredCodes.find(code => LANGUAGES.includes(code)) ?? FALLBACK_LANGUAGE
+  }
+
+  /** The region of the system locale that has the interface's language, or `null`. */
+  get regionCode() {
+    return this.systemLocales.find(locale => locale.languageCode === this.language)?.regionCode ?? null
   }
 
   get translator() {
-    return createTranslator(this.language)
+    return createTranslator(this.language, this.regionCode)
   }
 
   async loadSettings() {
@@ -42,16 +49,15 @@ export class SettingsStore {
 
   start() {
     // Android changes the system language without restarting the app.
-    this.unsubscribe = this.appLifecycle.subscribe(() => this.readSystemLanguage())
+    this.unsubscribe = this.appLifecycle.subscribe(() => this.readSystemLocales())
   }
 
   stop() {
     this.unsubscribe?.()
   }
 
-  readSystemLanguage() {
-    const languageCodes = this.localization.getLanguageCodes()
-    this.systemLanguage = languageCodes.find(code => LANGUAGES.includes(code)) ?? FALLBACK_LANGUAGE
+  readSystemLocales() {
+    this.systemLocales = this.localization.getLocales()
   }
 
   setLanguageSetting(languageSetting) {

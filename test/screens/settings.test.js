@@ -33,7 +33,7 @@ test('keeps the chosen language after a restart', async () => {
 test('follows a change of the system language on return to the foreground', async () => {
   const { services } = await renderApp()
 
-  services.localization.getLanguageCodes = () => ['fr', 'ja', 'en']
+  services.localization.getLocales = () => [{ languageCode: 'ja', regionCode: 'JP' }]
   await act(() => services.appLifecycle.emit('foreground'))
 
   expect(screen.getByText('まだ記録がありません')).toBeVisible()

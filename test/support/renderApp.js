@@ -9,13 +9,11 @@ import { createTestServices } from './testServices'
 /**
  * Renders the whole app and resolves to its `RootStore` once the launch has succeeded or failed.
  * @param {object} [options] Those of `createTestServices`, and:
- * @param {'en' | 'ja'} [options.language] The system language.
  * @param {(device: object) => Promise<unknown>} [options.seed] Runs in an earlier launch on the same phone.
  * @param {object} [options.services] The services of an existing phone.
  */
-export async function renderApp({ language = 'en', seed, services: existingServices, ...overrides } = {}) {
-  const services =
-    existingServices ?? createTestServices({ localization: { getLanguageCodes: () => [language] }, ...overrides })
+export async function renderApp({ seed, services: existingServices, ...overrides } = {}) {
+  const services = existingServices ?? createTestServices(overrides)
   if (seed) {
     const seedDevice = await launchDevice(services)
     await seed(seedDevice)

@@ -16,9 +16,9 @@ import { createTemporaryDirectory } from './cleanup'
 
 /**
  * Returns the `Services` of a new phone: real SQLite and real files in a temporary directory, and fakes for the rest.
- * `createCloud` receives the other services and returns the `Cloud`.
+ * `createCloud` receives the other services and returns the `Cloud`. `language` is the system language.
  */
-export function createTestServices({ createCloud, ...overrides } = {}) {
+export function createTestServices({ createCloud, language = 'en', ...overrides } = {}) {
   const directory = createTemporaryDirectory()
   const fileStorage = new NodeFileStorage(directory)
   const services = {
@@ -31,7 +31,7 @@ export function createTestServices({ createCloud, ...overrides } = {}) {
     connectivity: new FakeConnectivity(),
     appLifecycle: new FakeEventSource(),
     settingsStorage: new FakeSettingsStorage(),
-    localization: { getLanguageCodes: () => ['en'] },
+    localization: { getLocales: () => [{ languageCode: language, regionCode: null }] },
     linking: new FakeLinking(),
     haptics: { playSelection() {}, playSuccess() {} },
     clock: new FakeClock(),

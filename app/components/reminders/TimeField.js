@@ -23,7 +23,7 @@ export function TimeField({ time, onChange }) {
   const translator = useTranslator()
   const { t, language } = translator
   const [isPickerOpen, setIsPickerOpen] = useState(false)
-  const is24HourClock = language === 'ja'
+  const is24HourClock = translator.has24HourClock()
   const timeText = formatReminderTime(time, translator)
   const { hour, minute } = parseReminderTime(time)
 
