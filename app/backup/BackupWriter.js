@@ -7,9 +7,6 @@ import { assertFreeSpace, assertWithinLimit, MAX_ENTRY_COUNT, MAX_JSON_BYTES } f
 import { createZipWriter, readFromFile, Uint8ArrayReader, writeToFile } from './zipFiles'
 
 export const ARCHIVE_DIRECTORY = 'backups'
-// Hermes has no JIT compiler, so JSON gets the fastest level. JPEG and MP4 do not shrink.
-export const JSON_COMPRESSION_LEVEL = 1
-export const MEDIA_COMPRESSION_LEVEL = 0
 
 /**
  * @typedef {{ path: string, size: number, exportedAt: number, dishIds: string[], missingFileCount: number }} Archive
@@ -71,12 +68,12 @@ export class BackupWriter {
   }
 
   #addJson(zipWriter, entryName, bytes, progress) {
-    const options = { level: JSON_COMPRESSION_LEVEL, onprogress: progress.trackEntry(bytes.length) }
+    const options = { onprogress: progress.trackEntry(bytes.length) }
     return zipWriter.add(entryName, new Uint8ArrayReader(bytes), options)
   }
 
   #addMediaFile(zipWriter, { media, size }, progress) {
-    const options = { level: MEDIA_COMPRESSION_LEVEL, onprogress: progress.trackEntry(size) }
+    const options = { onprogress: progress.trackEntry(size) }
     return readFromFile(this.fileStorage, this.fileStorage.getUri(getMediaPath(media, 'full')), source =>
       zipWriter.add(`${MEDIA_ENTRY_PREFIX}${getMediaFileName(media)}`, source, options),
     )

@@ -1,4 +1,4 @@
-// The "native" build deflates in JavaScript. The default one needs WebAssembly, which Hermes lacks.
+// The "native" build is plain JavaScript. The default one needs WebAssembly, which Hermes lacks.
 import { configure, Reader, ZipReader, ZipWriter } from '@zip.js/zip.js/index-native.cjs'
 
 import { FileAccessError } from './errors'
@@ -65,7 +65,10 @@ export function createZipReader(source, signal) {
   return new ZipReader(source, { checkSignature: true, strictness: 'strict', preventClose: true, signal })
 }
 
-/** Streaming unzip tools reject a stored entry that has a data descriptor. Without one, zip.js buffers one entry. */
+/**
+ * Entries are stored: JPEG and MP4 do not shrink, and deflating the JSON would block Hermes for seconds to save little.
+ * Streaming unzip tools reject a stored entry that has a data descriptor. Without one, zip.js buffers one entry.
+ */
 export function createZipWriter(writable, options) {
-  return new ZipWriter(writable, { dataDescriptor: false, extendedTimestamp: false, ...options })
+  return new ZipWriter(writable, { level: 0, dataDescriptor: false, extendedTimestamp: false, ...options })
 }

@@ -25,7 +25,7 @@ Object.assign(globalThis, {
   AbortSignal,
 })
 
-const { addSampleJournal, createBackupFile, readJournal, restoreBackupFile } = require('../support/backupHelpers')
+const { addSampleJournal, createBackupFile, readJournal, restoreBackupFile, unzipEntries, zipEntries } = require('../support/backupHelpers')
 const { addDish, createMediaItem, listDishNames } = require('../support/builders')
 const { createTestDevice } = require('../support/testDevice')
 
@@ -42,6 +42,12 @@ beforeEach(async () => {
 
 test('backs up and restores with the globals of a phone', async () => {
   await restoreBackupFile(device, backupFile, 'replace')
+
+  expect(await readJournal(device)).toEqual(await readJournal(sourceDevice))
+})
+
+test('inflates with the globals of a phone', async () => {
+  await restoreBackupFile(device, await zipEntries(await unzipEntries(backupFile)), 'replace')
 
   expect(await readJournal(device)).toEqual(await readJournal(sourceDevice))
 })

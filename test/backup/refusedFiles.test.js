@@ -86,9 +86,10 @@ test('refuses an entry that inflates past its declared size', async () => {
 
 test('refuses a deflate stream that ends before its entry does', async () => {
   const emptyFinalBlock = [0x03, 0x00]
-  backupFile.set(emptyFinalBlock, backupFile.indexOf('data.json') + 'data.json'.length)
+  const content = await zipEntries(entries)
+  content.set(emptyFinalBlock, content.indexOf('data.json') + 'data.json'.length)
 
-  await expectRefusal(backupFile, { cause: 'damaged' })
+  await expectRefusal(content, { cause: 'damaged' })
 })
 
 test('refuses Deflate64', async () => {

@@ -11,7 +11,7 @@ function getDishRow(page, name) {
 }
 
 async function addDishWithPhoto(page, name) {
-  await getButton(page, 'Add a dish').first().click()
+  await getButton(page, 'New dish').click()
   await page.getByLabel('Dish name', { exact: true }).fill(name)
   await page.getByLabel('Add a tag', { exact: true }).fill('Weeknight')
   await getButton(page, 'Add a photo or video').click()
@@ -42,14 +42,14 @@ test.beforeEach(({ page }) => page.goto('/?journal=empty'))
 test('acceptance: backup round trip with a downloaded file', async ({ page }) => {
   for (const name of DISH_NAMES) await addDishWithPhoto(page, name)
   await openBackupScreen(page)
-  await getButton(page, 'Create backup').click()
+  await getButton(page, /^Create backup,/).click()
   const [download] = await Promise.all([page.waitForEvent('download'), getButton(page, 'Save to a folder').click()])
   await getButton(page, 'Done').click()
   await returnToJournal(page)
   for (const name of DISH_NAMES) await deleteDish(page, name)
 
   await openBackupScreen(page)
-  await chooseFiles(getButton(page, 'Restore'), [await download.path()])
+  await chooseFiles(getButton(page, /^Restore,/), [await download.path()])
   await page.getByRole('radio', { name: 'Replace' }).click()
   await expectNoAxeViolations(page)
   await getButton(page.getByRole('dialog', { name: 'Restore 3 dishes' }), 'Restore').click()
@@ -67,7 +67,7 @@ test('acceptance: bad backup file shows the error and changes nothing', async ({
   await addDishWithPhoto(page, 'Curry')
   await openBackupScreen(page)
 
-  await chooseFiles(getButton(page, 'Restore'), [await createJpegFile(page, { width: 64, height: 48 })])
+  await chooseFiles(getButton(page, /^Restore,/), [await createJpegFile(page, { width: 64, height: 48 })])
 
   await expect(page.getByRole('heading', { name: 'This backup can’t be read' })).toBeVisible()
   await getButton(page, 'Close').click()

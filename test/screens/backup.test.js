@@ -19,7 +19,7 @@ async function openBackupScreen() {
 
 /** Creates and shares a backup, and makes it the file that the user picks next. */
 async function shareBackup({ services: { documentGateway } }) {
-  await pressControl('Create backup')
+  await pressControl(/^Create backup,/)
   await pressControl('Send to another app')
   await pressControl('Done')
   documentGateway.fileToPick = fs.readFileSync(fileURLToPath(documentGateway.sharedUris[0]))
@@ -31,7 +31,7 @@ async function deleteAllDishes(device) {
 }
 
 async function requestReplace() {
-  await pressControl('Restore')
+  await pressControl(/^Restore,/)
   await pressControl('Replace', 'radio')
   await pressControl('Restore')
 }
@@ -92,7 +92,7 @@ test('acceptance: bad backup file shows the error and changes nothing', async ()
   device.services.documentGateway.fileToPick = 'Shopping list: onions'
   await openBackupScreen()
 
-  await pressControl('Restore')
+  await pressControl(/^Restore,/)
 
   expect(await screen.findByText('This backup can’t be read')).toBeOnTheScreen()
   expect(screen.getByText(/isn’t an Okawari backup/)).toBeOnTheScreen()
@@ -108,7 +108,7 @@ test('shows the dish count and date of a picked backup, in Japanese', async () =
   await pressControl('設定', 'tab')
   await pressControl(/^バックアップ/)
 
-  await pressControl('復元')
+  await pressControl(/^復元,/)
 
   expect(await screen.findByText('3品を復元')).toBeOnTheScreen()
   expect(screen.getByText('2027年1月8日のバックアップ')).toBeOnTheScreen()
@@ -129,7 +129,7 @@ test('offers to bring back the deleted dishes that a merge skipped', async () =>
   await openBackupScreen()
   await shareBackup(device)
   await deleteAllDishes(device)
-  await pressControl('Restore')
+  await pressControl(/^Restore,/)
   await pressControl('Merge', 'radio')
   await pressControl('Restore')
   expect(await screen.findByText('3 dishes were skipped because you had deleted them.')).toBeOnTheScreen()
@@ -155,7 +155,7 @@ test('says how much more space a backup needs', async () => {
   services.fileStorage.getFreeBytes = async () => 5_000_000
   await openBackupScreen()
 
-  await pressControl('Create backup')
+  await pressControl(/^Create backup,/)
 
   expect(await screen.findByText(/needs 15 MB more free space/)).toBeOnTheScreen()
 })

@@ -13,8 +13,7 @@ export function ActionTile({ icon, title, description, isBusy, isDisabled, onPre
   const { colors } = useTheme()
   return (
     <Touchable
-      label={title}
-      accessibilityHint={description}
+      label={`${title}, ${description}`}
       aria-busy={isBusy}
       isDisabled={isDisabled}
       onPress={onPress}

@@ -14,7 +14,7 @@ export default {
     picking: 'Opening the file…',
     lastCreated: 'Last backup created %{date}',
     neverCreated: 'No backup created yet',
-    advice: 'Anyone who has the file can open it, so keep it somewhere private.',
+    advice: 'Anyone who has the file can open it,\nso keep it somewhere private.',
     phases: {
       downloading: 'Downloading photos and videos',
       writing: 'Creating your backup',
@@ -129,7 +129,7 @@ export default {
       restoring: '記録を復元中',
       committing: 'まもなく完了します',
     },
-    keepOpen: '終わるまでアプリを開いたままお待ちください。',
+    keepOpen: 'アプリを開いたままお待ちください。',
     downloadsFailedTitle: '端末にない写真・動画があります',
     downloadsFailedMessage: {
       other:
@@ -173,7 +173,7 @@ export default {
     undelete: { other: '削除した料理も戻す' },
     filesRecovered: { other: '見つからなかった写真・動画%{count}件が戻りました。' },
     filesMissing: { other: '写真・動画%{count}件はバックアップに含まれていませんでした。' },
-    unreadableTitle: 'このバックアップは読み込めません',
+    unreadableTitle: 'このバックアップは\n読み込めません',
     restoreFailedTitle: '復元できませんでした',
     journalUnchanged: '今の記録はそのままです。',
     pickAnother: '別のファイルを選ぶ',
