@@ -25,7 +25,14 @@ Object.assign(globalThis, {
   AbortSignal,
 })
 
-const { addSampleJournal, createBackupFile, readJournal, restoreBackupFile, unzipEntries, zipEntries } = require('../support/backupHelpers')
+const {
+  addSampleJournal,
+  createBackupFile,
+  readJournal,
+  restoreBackupFile,
+  unzipEntries,
+  zipEntries,
+} = require('../support/backupHelpers')
 const { addDish, createMediaItem, listDishNames } = require('../support/builders')
 const { createTestDevice } = require('../support/testDevice')
 

@@ -3,7 +3,14 @@ import path from 'node:path'
 
 import fc from 'fast-check'
 
-import { createBackupFile, listDeviceFiles, readJournal, restoreBackupFile, unzipEntries, zipEntries } from '../support/backupHelpers'
+import {
+  createBackupFile,
+  listDeviceFiles,
+  readJournal,
+  restoreBackupFile,
+  unzipEntries,
+  zipEntries,
+} from '../support/backupHelpers'
 import { addDish, createMediaItem } from '../support/builders'
 import { runCleanups } from '../support/cleanup'
 import { addReminder } from '../support/reminderHelpers'
@@ -58,29 +65,39 @@ test('a backup and a replace turn any journal into an equal of any other', async
   await fc.assert(property.afterEach(runCleanups), { seed: SEED, numRuns: 30 })
 })
 
-test.each([['stored', content => content], ['deflated', async content => zipEntries(await unzipEntries(content))]])('a damaged %s archive either restores an equal journal or is refused and changes nothing', async (_, convertFile) => {
-  // A new backup has random ids, which would move the damage to other bytes in each run.
-  const backupFile = await convertFile(fs.readFileSync(path.join(__dirname, '../fixtures/format-1.zip')))
-  const referenceDevice = await createTestDevice()
-  const refusedState = { stepName: 'refused', journal: await readJournal(referenceDevice), fileCount: 0 }
-  await restoreBackupFile(referenceDevice, backupFile, 'replace')
-  const journal = await readJournal(referenceDevice)
-  const restoredState = { stepName: 'restored', journal, fileCount: journal.media.length }
-  const damageArbitrary = fc.record({
-    offset: fc.noBias(fc.nat(backupFile.length - 1)),
-    removedByteCount: fc.constantFrom(0, 1, 1, 1, 1, 16, Infinity),
-    insertedByte: fc.nat(255),
-  })
+test.each([
+  ['stored', content => content],
+  ['deflated', async content => zipEntries(await unzipEntries(content))],
+])(
+  'a damaged %s archive either restores an equal journal or is refused and changes nothing',
+  async (_, convertFile) => {
+    // A new backup has random ids, which would move the damage to other bytes in each run.
+    const backupFile = await convertFile(fs.readFileSync(path.join(__dirname, '../fixtures/format-1.zip')))
+    const referenceDevice = await createTestDevice()
+    const refusedState = { stepName: 'refused', journal: await readJournal(referenceDevice), fileCount: 0 }
+    await restoreBackupFile(referenceDevice, backupFile, 'replace')
+    const journal = await readJournal(referenceDevice)
+    const restoredState = { stepName: 'restored', journal, fileCount: journal.media.length }
+    const damageArbitrary = fc.record({
+      offset: fc.noBias(fc.nat(backupFile.length - 1)),
+      removedByteCount: fc.constantFrom(0, 1, 1, 1, 1, 16, Infinity),
+      insertedByte: fc.nat(255),
+    })
 
-  const property = fc.asyncProperty(damageArbitrary, async ({ offset, removedByteCount, insertedByte }) => {
-    const device = await createTestDevice()
-    const damagedFile = Buffer.from([...backupFile].toSpliced(offset, removedByteCount, insertedByte))
+    const property = fc.asyncProperty(damageArbitrary, async ({ offset, removedByteCount, insertedByte }) => {
+      const device = await createTestDevice()
+      const damagedFile = Buffer.from([...backupFile].toSpliced(offset, removedByteCount, insertedByte))
 
-    const step = await restoreBackupFile(device, damagedFile, 'replace')
+      const step = await restoreBackupFile(device, damagedFile, 'replace')
 
-    const state = { stepName: step.name, journal: await readJournal(device), fileCount: listDeviceFiles(device).length }
-    expect([restoredState, refusedState]).toContainEqual(state)
-  })
+      const state = {
+        stepName: step.name,
+        journal: await readJournal(device),
+        fileCount: listDeviceFiles(device).length,
+      }
+      expect([restoredState, refusedState]).toContainEqual(state)
+    })
 
-  await fc.assert(property.afterEach(runCleanups), { seed: SEED, numRuns: 60 })
-})
+    await fc.assert(property.afterEach(runCleanups), { seed: SEED, numRuns: 60 })
+  },
+)
