@@ -13,12 +13,9 @@ import {
 import { findLinkUrl, parseLinkUrl } from './link'
 import { RECORD_SCHEMAS } from './records'
 import { getTagKey, getTagNameError, normalizeTagName } from './tag'
+import { sanitizeText } from './text'
 
 const BYTES_PER_MEGABYTE = 1_000_000
-const LINE_BREAK_PATTERN = /\r\n|[\r\v\f\u0085\u2028\u2029]/g
-// Control characters except tab and line feed, the zero-width space, the byte order mark, and the object replacement
-// character that iOS pastes in place of an image.
-const INVISIBLE_CHARACTER_PATTERN = /[\u0000-\u0008\u000e-\u001f\u007f-\u009f\u200b\ufeff\ufffc]/g
 
 /** The limit that the message of each error code names, in the message's unit. */
 export const ERROR_LIMITS = {
@@ -32,10 +29,6 @@ export const ERROR_LIMITS = {
   videoTooLong: MAX_VIDEO_DURATION_SEC,
   videoTooLarge: MAX_SOURCE_VIDEO_BYTES / BYTES_PER_MEGABYTE,
   compressedFileTooLarge: MAX_STORED_FILE_BYTES / BYTES_PER_MEGABYTE,
-}
-
-function sanitizeText(text) {
-  return text.replace(LINE_BREAK_PATTERN, '\n').replace(INVISIBLE_CHARACTER_PATTERN, '')
 }
 
 /** Returns the name to store for typed or pasted `text`: trimmed and on one line. */
@@ -66,7 +59,7 @@ export function getNotesError(text) {
 
 /** Returns `{ tagNames }` with the tag typed as `text`, or `{ error }`. Blank text and a duplicate add nothing. */
 export function appendTagName(tagNames, text) {
-  const name = normalizeTagName(sanitizeText(text))
+  const name = normalizeTagName(text)
   if (name === '' || tagNames.map(getTagKey).includes(getTagKey(name))) return { tagNames }
   if (getTagNameError(name)) return { error: 'tagTooLong' }
   if (tagNames.length >= MAX_TAG_COUNT) return { error: 'tooManyTags' }

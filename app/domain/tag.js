@@ -1,9 +1,10 @@
 import { RECORD_SCHEMAS } from './records'
 import { foldSearchText } from './search'
+import { sanitizeText } from './text'
 
 /** Returns the name to store for typed `text`: trimmed, on one line and without a leading "#" of either width. */
 export function normalizeTagName(text) {
-  return text
+  return sanitizeText(text)
     .replace(/^[\s#＃]+/, '')
     .replace(/\s+/g, ' ')
     .trim()

@@ -11,6 +11,7 @@ test.each([
   [`#${'a'.repeat(30)}`, null],
   ['a'.repeat(31), 'tooLong'],
   ['＃　', 'empty'],
+  ['\u200b\ufffc', 'empty'],
 ])('getTagNameError(%j) is %s', (text, expectedError) => {
   expect(getTagNameError(text)).toBe(expectedError)
 })
