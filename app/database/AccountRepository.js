@@ -1,4 +1,5 @@
 import { DISH_CHILD_ENTITIES, ENTITIES } from '../domain/records'
+import { removeDishesFromDrafts } from './draftWrites'
 import { selectRecords } from './recordQueries'
 import { storeLocalEdits } from './recordWrites'
 import { addUsedTagsToAccount } from './tagMerge'
@@ -49,6 +50,7 @@ async function removeAccountRows(session, accountId) {
     'SELECT id, kind FROM media WHERE ownerId = ? AND deletedAt IS NULL',
     [accountId],
   )
+  await removeDishesFromDrafts(session, 'SELECT id FROM dishes WHERE ownerId = ?', [accountId])
   await session.runStatement(
     `UPDATE tags SET ownerId = NULL
      WHERE ownerId = ? AND EXISTS (SELECT 1 FROM dishTags WHERE tagId = tags.id AND ${IS_DEVICE_ONLY_SQL})`,

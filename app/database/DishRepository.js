@@ -1,6 +1,7 @@
 import { DISH_CHILD_ENTITIES, markDeleted } from '../domain/records'
 import { buildDishEdits } from './dishEdits'
 import { selectDishPage, selectDishSummaries } from './dishSummaries'
+import { deleteDraftRow, removeDishesFromDrafts } from './draftWrites'
 import { getRecord, selectDishChildren } from './recordQueries'
 import { storeLocalEdits } from './recordWrites'
 
@@ -43,11 +44,13 @@ export class DishRepository {
    * Creates or updates a dish with its tags, links and media in one transaction, and resolves to its id.
    * @param {DishInput} input
    * @param {Dish} [baseDish] The dish as the editor loaded it. Children that were added since then are kept.
+   * @param {string} [draftId] The draft to delete. If it outlived the save, resuming it would undo later edits.
    */
-  saveDish(input, baseDish = null) {
+  saveDish(input, baseDish = null, draftId = null) {
     return this.database.write(async session => {
       const options = { baseDish, now: this.clock.now(), generateId: this.generateId }
       await storeLocalEdits(session, await buildDishEdits(session, input, options))
+      if (draftId !== null) await deleteDraftRow(session, draftId)
       return input.id
     })
   }
@@ -63,6 +66,7 @@ export class DishRepository {
         edits[entity] = children.map(child => markDeleted(child, now))
       }
       await storeLocalEdits(session, edits)
+      await removeDishesFromDrafts(session, '?', [dishId])
     })
   }
 

@@ -1,3 +1,5 @@
+import { deleteDraftRow } from './draftWrites'
+
 export class DraftRepository {
   constructor({ database }) {
     this.database = database
@@ -19,6 +21,6 @@ export class DraftRepository {
   }
 
   deleteDraft(draftId) {
-    return this.database.write(session => session.runStatement('DELETE FROM drafts WHERE id = ?', [draftId]))
+    return this.database.write(session => deleteDraftRow(session, draftId))
   }
 }

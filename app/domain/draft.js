@@ -9,7 +9,7 @@ import { getTagKey } from './tag'
  * @property {string} id
  * @property {string} dishId
  * @property {object | null} baseDish The `Dish` as the editor loaded it, or `null` for a new dish.
- * @property {{ cookedOn: string, notes: string } | null} sourceDish The entry that a new dish repeats.
+ * @property {{ id: string, cookedOn: string, notes: string } | null} sourceDish The entry that a new dish repeats.
  * @property {DraftValues} initialValues
  * @property {DraftValues} values
  * @property {DraftMediaItem[]} media
@@ -43,7 +43,7 @@ export function createEditDraft(dish, { id }) {
 export function mergeSourceDish(values, dish) {
   const { name, cookedOn, notes, tagNames, linkUrls } = getDishValues(dish)
   return {
-    sourceDish: { cookedOn, notes },
+    sourceDish: { id: dish.id, cookedOn, notes },
     values: {
       ...values,
       name,

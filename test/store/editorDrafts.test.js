@@ -4,18 +4,16 @@ import { when } from 'mobx'
 
 import { CLEANUP_DELAY_MS } from '../../app/media/MediaLibrary'
 import { AUTOSAVE_DELAY_MS } from '../../app/store/editor/DraftAutosave'
+import { FakeBackend } from '../fakes/FakeBackend'
 import { addDish } from '../support/builders'
-import { openNewDish, pickAssets, saveSession } from '../support/editorHelpers'
+import { openNewDish, pickAssets, resumeLatestDraft, saveSession } from '../support/editorHelpers'
 import { listStoredMediaFiles } from '../support/mediaFiles'
 import { fillDatabaseStorage } from '../support/storageLimit'
+import { createSignedInDevice } from '../support/syncHelpers'
 import { restartDevice } from '../support/testDevice'
 
 function getRecoveredNames({ editorStore }) {
   return editorStore.recoveredDrafts.map(draft => draft.values.name)
-}
-
-function resumeLatestDraft({ editorStore }) {
-  return editorStore.openSession({ draftId: editorStore.recoveredDrafts[0].id })
 }
 
 /** Resolves to the launch after one that was killed with a draft named Curry that has one photo. */
@@ -125,6 +123,44 @@ describe('a recovered draft', () => {
   })
 })
 
+describe('a postponed draft', () => {
+  /** Resolves to the launch after one that was killed in an editor with notes and a new photo. */
+  async function killInEditor(device, routeParameters) {
+    const session = await device.editorStore.openSession(routeParameters)
+    session.form.setValue('notes', 'More salt')
+    await pickAssets(device, session, [{}])
+    return restartDevice(device)
+  }
+
+  describe.each([
+    ['is deleted', (device, dish) => device.dishStore.deleteDish(dish.id)],
+    ['is removed by a sign-out', device => device.accountStore.signOut({ shouldKeepCopy: false })],
+  ])('whose dish %s', (_, removeDish) => {
+    async function restartAfterRemoval(parameterName) {
+      const firstDevice = await createSignedInDevice(new FakeBackend())
+      const dish = await addDish(firstDevice, { notes: 'Less salt' })
+      const device = await killInEditor(firstDevice, { [parameterName]: dish.id })
+      await removeDish(device, dish)
+      return restartDevice(device)
+    }
+
+    test('is deleted with its files if it edits that dish', async () => {
+      const device = await restartAfterRemoval('dishId')
+
+      expect(device.editorStore.recoveredDrafts).toEqual([])
+      expect(await listStoredMediaFiles(device.services)).toEqual([])
+    })
+
+    test('loses only the previous notes if it repeats that dish', async () => {
+      const device = await restartAfterRemoval('sourceDishId')
+
+      expect(device.editorStore.recoveredDrafts).toMatchObject([
+        { sourceDish: null, values: { notes: 'More salt' }, media: [{ kind: 'photo' }] },
+      ])
+    })
+  })
+})
+
 describe('with full storage', () => {
   const LONG_NOTES = 'a'.repeat(20_000)
 
@@ -151,6 +187,16 @@ describe('with full storage', () => {
 
     const dish = await saveSession(nextDevice, await resumeLatestDraft(nextDevice))
     expect(dish).toMatchObject({ notes: LONG_NOTES, tags: [{ name: 'Spicy' }], media: [{ kind: 'photo' }] })
+  })
+
+  test('text typed just before a failed save is still stored as a draft', async () => {
+    const { device, session } = await openNewDish()
+    jest.spyOn(device.dishRepository, 'saveDish').mockRejectedValue(new Error('ENOSPC'))
+
+    await session.saveDish()
+    await device.services.clock.advanceTime(AUTOSAVE_DELAY_MS)
+
+    expect(getRecoveredNames(await restartDevice(device))).toEqual(['Curry'])
   })
 
   test('a failing autosave is reported once', async () => {

@@ -14,6 +14,10 @@ export function pickAssets({ services }, session, assetOptions) {
   return session.pickMedia('library')
 }
 
+export function resumeLatestDraft({ editorStore }) {
+  return editorStore.openSession({ draftId: editorStore.recoveredDrafts[0].id })
+}
+
 /** Presses Save, and resolves to the stored dish or to `null`. */
 export async function saveSession(device, session) {
   await session.saveDish()

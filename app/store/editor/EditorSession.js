@@ -64,18 +64,7 @@ export class EditorSession {
   }
 
   start() {
-    this.autosave.start()
-    this.#disposers = [
-      reaction(
-        () => this.draft,
-        () => this.autosave.scheduleWrite(),
-      ),
-      // A photo from the camera exists nowhere else, so a change to the media is written without delay.
-      reaction(
-        () => this.mediaList.items,
-        () => this.autosave.writeDraft(),
-      ),
-    ]
+    this.#startAutosave()
     this.mediaList.importPendingItems()
   }
 
@@ -130,17 +119,41 @@ export class EditorSession {
     const storedDish = this.isNewDish ? null : await this.dishRepository.getDish(this.dishId)
     if (this.status === 'discarded') return
     // Saving an unchanged dish would make it win over an edit from another device that has not synced yet.
-    if (this.isNewDish || hasUnsavedChanges(draft)) {
-      await this.dishRepository.saveDish(buildDishInput(draft, storedDish), draft.baseDish)
-    }
-    await this.#deleteDraft()
+    await (this.isNewDish || hasUnsavedChanges(draft) ? this.#commitDraft(draft, storedDish) : this.#deleteDraft())
     this.setStatus('saved')
+  }
+
+  async #commitDraft(draft, storedDish) {
+    // An autosave queued behind the transaction would store the deleted draft again.
+    this.#stopAutosave()
+    try {
+      await this.dishRepository.saveDish(buildDishInput(draft, storedDish), draft.baseDish, draft.id)
+    } catch (error) {
+      if (this.isOpen) this.#startAutosave()
+      throw error
+    }
   }
 
   async #deleteDraft() {
     this.#stopAutosave()
-    // A row that remains is offered at the next launch, where saving it again writes the same dish.
+    // A row that remains is offered at the next launch, where it can be discarded again.
     await Promise.allSettled([this.draftRepository.deleteDraft(this.initialDraft.id)])
+  }
+
+  #startAutosave() {
+    this.autosave.start()
+    this.#disposers = [
+      reaction(
+        () => this.draft,
+        () => this.autosave.scheduleWrite(),
+        { fireImmediately: this.hasUnsavedChanges },
+      ),
+      // A photo from the camera exists nowhere else, so a change to the media is written without delay.
+      reaction(
+        () => this.mediaList.items,
+        () => this.autosave.writeDraft(),
+      ),
+    ]
   }
 
   #stopAutosave() {
