@@ -1,51 +1,13 @@
-import fs from 'node:fs'
-import path from 'node:path'
-import { fileURLToPath } from 'node:url'
-
 import { act, fireEventAsync, screen, waitFor, within } from '@testing-library/react-native'
-import { spy } from 'mobx'
 import { DeviceEventEmitter, Platform } from 'react-native'
 
 import { FakeClock } from '../fakes/FakeClock'
-import { addDish, createMediaItem, listDishNames } from '../support/builders'
-import { registerCleanup } from '../support/cleanup'
+import { addDish, listDishNames } from '../support/builders'
 import { createLinkUrls, createTagNames } from '../support/editorHelpers'
-import { enterText, expectVisibleDishes, pressControl, relaunchApp, renderApp } from '../support/renderApp'
+import { enterText, expectVisibleDishes, pressControl, relaunchApp } from '../support/renderApp'
+import { pickFromLibrary, pressSave, renderExistingDishEditor, renderNewDishEditor } from '../support/renderEditor'
 import { fillDatabaseStorage } from '../support/storageLimit'
 import { setTimeZone } from '../support/timeZone'
-
-async function openNewDish(options) {
-  const device = await renderApp(options)
-  await pressControl('New dish')
-  await screen.findByLabelText('Dish name')
-  return device
-}
-
-async function openExistingDish({ photoCount = 0, ...fields } = {}) {
-  const seed = async seedDevice => {
-    const media = await Promise.all(Array.from({ length: photoCount }, () => createMediaItem(seedDevice)))
-    await addDish(seedDevice, { ...fields, media })
-  }
-  const device = await renderApp({ seed })
-  await pressControl(/^Curry/)
-  await pressControl('Edit')
-  await screen.findByLabelText('Dish name')
-  return device
-}
-
-async function pickFromLibrary(device, assetOptions) {
-  device.services.mediaPicker.queueSelection(assetOptions)
-  await pressControl('Add a photo or video')
-  await pressControl('Choose from library')
-}
-
-/** Presses Save, waits for Dish detail, and resolves to the latest dish. */
-async function saveDish({ dishRepository }) {
-  await pressControl('Save')
-  await screen.findByRole('button', { name: 'Cook again' })
-  const [{ id }] = await dishRepository.listDishes({}, { limit: 1 })
-  return dishRepository.getDish(id)
-}
 
 async function submitText(label, text) {
   await fireEventAsync(await enterText(label, text), 'submitEditing')
@@ -58,10 +20,10 @@ const navigateBackNatively = Platform.select({
 
 describe('a new dish', () => {
   test('acceptance: minimal entry gives one row dated today, with no stars and a placeholder', async () => {
-    const device = await openNewDish()
+    const device = await renderNewDishEditor()
 
     await enterText('Dish name', 'Curry')
-    await saveDish(device)
+    await pressSave(device)
     await pressControl('Back')
 
     await expectVisibleDishes(['Curry'])
@@ -70,7 +32,7 @@ describe('a new dish', () => {
   })
 
   test('acceptance: name required refuses a name of spaces with an inline error', async () => {
-    const device = await openNewDish()
+    const device = await renderNewDishEditor()
 
     await enterText('Dish name', '   ')
     await pressControl('Save')
@@ -80,18 +42,18 @@ describe('a new dish', () => {
   })
 
   test('acceptance: tag reuse suggests Birthday for "bir" and creates no duplicate', async () => {
-    const device = await openNewDish({ seed: seedDevice => addDish(seedDevice, { tagNames: ['Birthday'] }) })
+    const device = await renderNewDishEditor({ seed: seedDevice => addDish(seedDevice, { tagNames: ['Birthday'] }) })
     await enterText('Dish name', 'Cake')
 
     await enterText('Add a tag', 'bir')
     await pressControl('Add tag Birthday')
-    await saveDish(device)
+    await pressSave(device)
 
     expect(await device.tagRepository.listTags()).toMatchObject([{ name: 'Birthday', dishCount: 2 }])
   })
 
   test('is saved with every field', async () => {
-    const device = await openNewDish()
+    const device = await renderNewDishEditor()
 
     await enterText('Dish name', 'Curry')
     await pickFromLibrary(device, [{}, { kind: 'video' }])
@@ -102,7 +64,7 @@ describe('a new dish', () => {
     await submitText('Add a tag', 'Kids loved it')
     await submitText('Add a link', 'https://example.com/curry')
 
-    expect(await saveDish(device)).toMatchObject({
+    expect(await pressSave(device)).toMatchObject({
       name: 'Curry',
       media: [{ kind: 'photo' }, { kind: 'video' }],
       cookedOn: '2027-01-07',
@@ -118,17 +80,17 @@ describe('a new dish', () => {
     ['23:30 in Los Angeles', 'America/Los_Angeles', '2025-03-01T23:30:00-08:00'],
   ])('logged on 1 March at %s is stored and shown as 1 March', async (_, timeZone, localTime) => {
     setTimeZone(timeZone)
-    const device = await openNewDish({ clock: new FakeClock(Date.parse(localTime)) })
+    const device = await renderNewDishEditor({ clock: new FakeClock(Date.parse(localTime)) })
 
     await enterText('Dish name', 'Curry')
 
     expect(screen.getByText('Mar 1, 2025')).toBeVisible()
-    expect(await saveDish(device)).toMatchObject({ cookedOn: '2025-03-01' })
+    expect(await pressSave(device)).toMatchObject({ cookedOn: '2025-03-01' })
     expect(screen.getByText('Saturday, March 1, 2025')).toBeVisible()
   })
 
   test('is unrated after its selected star is pressed again', async () => {
-    await openNewDish()
+    await renderNewDishEditor()
 
     await pressControl('4 stars', 'radio')
     await pressControl('4 stars', 'radio')
@@ -137,7 +99,7 @@ describe('a new dish', () => {
   })
 
   test('shows a Japanese link readably', async () => {
-    await openNewDish()
+    await renderNewDishEditor()
 
     await submitText('Add a link', encodeURI('https://example.jp/レシピ'))
 
@@ -145,7 +107,7 @@ describe('a new dish', () => {
   })
 
   test('stays in the editor with a message when storage is full, and saves once there is space', async () => {
-    const device = await openNewDish()
+    const device = await renderNewDishEditor()
     const notes = 'a'.repeat(20_000)
     await enterText('Dish name', 'Curry')
     await enterText('Notes', notes)
@@ -155,42 +117,33 @@ describe('a new dish', () => {
 
     expect(await screen.findByText('Your phone is out of space. Free some up, then try again.')).toBeOnTheScreen()
     await freeStorage()
-    expect(await saveDish(device)).toMatchObject({ name: 'Curry', notes })
-  })
-
-  test.each(['Dish name', 'Notes', 'Add a link'])('re-renders no observer on a keystroke in %s', async label => {
-    await openNewDish({ seed: seedDevice => addDish(seedDevice, { name: 'Ramen', tagNames: ['Spicy'] }) })
-    await screen.findByRole('button', { name: 'Add tag Spicy' })
-    await enterText(label, 'C')
-    const reactionNames = []
-    registerCleanup(spy(event => event.type === 'reaction' && reactionNames.push(event.name)))
-
-    await enterText(label, 'Cu')
-    await pressControl('4 stars', 'radio')
-
-    expect(reactionNames.filter(name => name.startsWith('observer'))).toEqual(['observerRatingField'])
+    expect(await pressSave(device)).toMatchObject({ name: 'Curry', notes })
   })
 })
 
 describe('an existing dish', () => {
   test('returns to its one detail screen after a save', async () => {
-    const device = await openExistingDish()
+    const device = await renderExistingDishEditor()
 
     await enterText('Dish name', 'Beef curry')
-    await saveDish(device)
+    await pressSave(device)
     await pressControl('Back')
 
     await expectVisibleDishes(['Beef curry'])
   })
 
   test('loses the photo, tag and link that are removed', async () => {
-    const device = await openExistingDish({ photoCount: 1, tagNames: ['Spicy'], linkUrls: ['https://example.com'] })
+    const device = await renderExistingDishEditor({
+      photoCount: 1,
+      tagNames: ['Spicy'],
+      linkUrls: ['https://example.com'],
+    })
 
     await pressControl('Remove Photo 1')
     await pressControl('Remove tag Spicy')
     await pressControl('Remove link example.com')
 
-    expect(await saveDish(device)).toMatchObject({ media: [], tags: [], links: [] })
+    expect(await pressSave(device)).toMatchObject({ media: [], tags: [], links: [] })
   })
 
   test.each([
@@ -199,7 +152,7 @@ describe('an existing dish', () => {
     ['A dish can have up to 15 tags.', 'Add a tag', 'Extra'],
     ['A dish can have up to 10 links.', 'Add a link', 'https://example.org'],
   ])('shows "%s" and keeps the text', async (expectedMessage, label, text) => {
-    await openExistingDish({ tagNames: createTagNames(15), linkUrls: createLinkUrls(10) })
+    await renderExistingDishEditor({ tagNames: createTagNames(15), linkUrls: createLinkUrls(10) })
 
     const input = await enterText(label, text)
     await pressControl('Save')
@@ -209,7 +162,7 @@ describe('an existing dish', () => {
   })
 
   test('gives an input its current text as the default on blur, when its font can change', async () => {
-    await openExistingDish()
+    await renderExistingDishEditor()
 
     const input = await enterText('Dish name', 'Curry カレー')
     await fireEventAsync(input, 'blur')
@@ -218,95 +171,9 @@ describe('an existing dish', () => {
   })
 })
 
-describe('media', () => {
-  test.each([
-    ['Take a photo', 'photo', 'Photo 1, Cover'],
-    ['Record a video', 'video', 'Video 1, Cover, 0:12'],
-  ])('"%s" adds a %s from the camera', async (actionName, kind, expectedTileName) => {
-    const { mediaPicker } = (await openNewDish()).services
-    mediaPicker.queueSelection([{ kind }])
-
-    await pressControl('Add a photo or video')
-    await pressControl(actionName)
-
-    expect(await screen.findByRole('button', { name: expectedTileName })).toBeOnTheScreen()
-    expect(mediaPicker.requests).toEqual([{ source: 'camera', kind }])
-  })
-
-  test('a compressing video shows its progress', async () => {
-    const device = await openNewDish()
-    device.services.mediaProcessor.pauseVideoCompression()
-
-    await pickFromLibrary(device, [{ kind: 'video' }])
-
-    expect(await screen.findByRole('progressbar', { name: 'Preparing Video 1' })).toHaveAccessibilityValue({ now: 50 })
-  })
-
-  test('each refused video is named with its limit', async () => {
-    const device = await openNewDish()
-
-    await pickFromLibrary(device, [
-      { kind: 'video', durationSec: 61 },
-      { kind: 'video', bytes: 201_000_000 },
-    ])
-
-    expect(await screen.findByText(/longer than 60 seconds.*larger than 200 MB/)).toBeVisible()
-  })
-
-  test('a 21st photo is refused with the limit', async () => {
-    await openExistingDish({ photoCount: 20 })
-
-    await pressControl('Add a photo or video')
-
-    expect(await screen.findByText('A dish can have up to 20 photos and videos.')).toBeVisible()
-  })
-
-  test.each([
-    ['Use as cover', 'Photo 3', [3, 1, 2]],
-    ['Move earlier', 'Photo 3', [1, 3, 2]],
-    ['Move later', 'Photo 1, Cover', [2, 1, 3]],
-  ])('"%s" reorders without dragging', async (actionName, tileName, expectedByteCounts) => {
-    const device = await openExistingDish()
-    await pickFromLibrary(device, [{ content: '1' }, { content: '22' }, { content: '333' }])
-
-    await pressControl(tileName)
-    await pressControl(actionName)
-
-    const { media } = await saveDish(device)
-    expect(media.map(item => item.bytes)).toEqual(expectedByteCounts)
-  })
-
-  test('a denied camera is explained with a link to settings', async () => {
-    const { services } = await openNewDish()
-    services.mediaPicker.isCameraDenied = true
-
-    await pressControl('Add a photo or video')
-    await pressControl('Take a photo')
-
-    expect(await screen.findByRole('alert', { name: /isn’t allowed to use your camera/ })).toBeVisible()
-    await pressControl('Open settings')
-    expect(services.linking.openSettingsCallCount).toBe(1)
-  })
-
-  test('a photo still shows after the app’s directory has moved', async () => {
-    const device = await openExistingDish()
-    const { fileStorage } = device.services
-    await pickFromLibrary(device, [{ content: 'curry photo' }])
-    await saveDish(device)
-    const movedDirectory = path.join(fileStorage.rootDirectory, 'moved')
-
-    fs.renameSync(fileStorage.storageDirectory, movedDirectory)
-    fileStorage.storageDirectory = movedDirectory
-    await relaunchApp(device)
-
-    const [{ uri }] = (await screen.findByTestId('thumbnail-image')).props.source
-    expect(fs.readFileSync(fileURLToPath(uri), 'utf8')).toBe('curry photo')
-  })
-})
-
 describe('Cancel', () => {
   test('closes an unchanged editor without a question', async () => {
-    await openNewDish()
+    await renderNewDishEditor()
 
     await pressControl('Cancel')
 
@@ -314,7 +181,7 @@ describe('Cancel', () => {
   })
 
   test('keeps the text when the user chooses to keep editing', async () => {
-    await openNewDish()
+    await renderNewDishEditor()
     await enterText('Dish name', 'Curry')
 
     await pressControl('Cancel')
@@ -324,7 +191,7 @@ describe('Cancel', () => {
   })
 
   test('saves nothing when the user discards the changes', async () => {
-    await openNewDish()
+    await renderNewDishEditor()
     await enterText('Dish name', 'Curry')
 
     await pressControl('Cancel')
@@ -334,7 +201,7 @@ describe('Cancel', () => {
   })
 
   test('shares its question with Android’s back button and the iOS dismiss gesture', async () => {
-    await openNewDish()
+    await renderNewDishEditor()
     const input = await enterText('Dish name', 'Curry')
 
     await navigateBackNatively(input)
@@ -347,7 +214,7 @@ describe('after the app was killed in the editor', () => {
   const PROMPT_TITLE = 'Pick up where you left off?'
 
   async function leaveDraftInBackground() {
-    const device = await openNewDish()
+    const device = await renderNewDishEditor()
     await pickFromLibrary(device, [{}])
     await screen.findByTestId('thumbnail-image')
     await enterText('Dish name', 'Curry')
