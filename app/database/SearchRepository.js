@@ -1,31 +1,32 @@
-import { groupByKey } from '../domain/collections'
 import { createExcerpt } from '../domain/searchExcerpt'
-import { createSpellingPattern } from '../domain/spellings'
+import { createSpellingPattern, listSpellings, splitIntoSegments } from '../domain/spellings'
 import { selectDishPage } from './dishSummaries'
 import { JSON_LIST } from './Session'
 
-const SHARED_PREFIX_LENGTH = 2
+// GLOB scans in about three quarters of the time of instr().
+const SUBSTRING_MATCH_SQL = "foldedText GLOB '*' || ? || '*'"
+const GLOB_WILDCARD_PATTERN = /[*?[]/g
 const TAGGED_SEARCH_INDEX_SQL = 'dishTagIndex CROSS JOIN dishSearchIndex USING (cookedOn, createdAt, dishId)'
 
-function joinConditions(conditions, operator) {
+function joinConditions(conditions) {
   return {
-    sql: `(${conditions.map(condition => condition.sql).join(` ${operator} `)})`,
+    sql: `(${conditions.map(condition => condition.sql).join(' AND ')})`,
     parameters: conditions.flatMap(condition => condition.parameters),
   }
 }
 
-function createTextCondition(text) {
-  return { sql: 'instr(foldedText, ?)', parameters: [text] }
+function createSubstringCondition(alternatives) {
+  return {
+    sql: `(${alternatives.map(() => SUBSTRING_MATCH_SQL).join(' OR ')})`,
+    parameters: alternatives.map(text => text.replace(GLOB_WILDCARD_PATTERN, '[$&]')),
+  }
 }
 
-/** Tests a prefix that several spellings share only once, which rules out most dishes in a few scans. */
-function createSpellingsCondition(spellings) {
-  const spellingsByPrefix = groupByKey(spellings, spelling => [...spelling].slice(0, SHARED_PREFIX_LENGTH).join(''))
-  const conditions = [...spellingsByPrefix].map(([prefix, group]) => {
-    const groupCondition = joinConditions(group.map(createTextCondition), 'OR')
-    return group.length === 1 ? groupCondition : joinConditions([createTextCondition(prefix), groupCondition], 'AND')
-  })
-  return joinConditions(conditions, 'OR')
+/** Tests each segment alone, cheapest first, which rules out most dishes before any combination is tested. */
+function createTermCondition(term) {
+  const segments = splitIntoSegments(term).sort((first, second) => first.length - second.length)
+  const prefilters = segments.length > 1 ? segments : []
+  return joinConditions([...prefilters, listSpellings(term)].map(createSubstringCondition))
 }
 
 function createTagsCondition(tagIds) {
@@ -37,12 +38,12 @@ function createTagsCondition(tagIds) {
 }
 
 /** Reads only the requested `dishIds`, or else only the dishes of a tag that every result must have, or else all. */
-function getSearchSource({ tagIdGroups, spellingGroups }, { dishIds }) {
+function getSearchSource({ tagIdGroups, terms }, { dishIds }) {
   const singleTagGroup = dishIds ? undefined : tagIdGroups.find(tagIds => tagIds.length === 1)
   const tagConditions = tagIdGroups.map(tagIds =>
     tagIds === singleTagGroup ? { sql: 'tagId = ?', parameters: tagIds } : createTagsCondition(tagIds),
   )
-  const { sql, parameters } = joinConditions([...tagConditions, ...spellingGroups.map(createSpellingsCondition)], 'AND')
+  const { sql, parameters } = joinConditions([...tagConditions, ...terms.map(createTermCondition)])
   const tablesSql = singleTagGroup ? TAGGED_SEARCH_INDEX_SQL : 'dishSearchIndex'
   return { sql: `SELECT dishId AS id, cookedOn, createdAt FROM ${tablesSql} WHERE ${sql}`, parameters }
 }
@@ -58,7 +59,7 @@ export class SearchRepository {
    * @param {import('./dishSummaries').PageRequest} pageRequest
    */
   async searchDishes(criteria, pageRequest) {
-    const spellings = criteria.spellingGroups.flat()
+    const spellings = criteria.terms.flatMap(listSpellings)
     const pattern = spellings.length > 0 ? createSpellingPattern(spellings) : null
     const dishes = await this.database.read(session =>
       selectDishPage(session, getSearchSource(criteria, pageRequest), pageRequest, pattern ? ['notes'] : []),

@@ -16,6 +16,8 @@ export function foldSearchText(text) {
       .toLowerCase()
       .replace(/[ァ-ヶヽヾ]/g, katakana => String.fromCharCode(katakana.charCodeAt(0) - KATAKANA_TO_HIRAGANA_OFFSET))
       .replace(EQUIVALENT_CHARACTER_PATTERN, character => EQUIVALENT_CHARACTERS[character])
+      // SQLite's pattern matching stops at a NUL.
+      .replaceAll('\0', ' ')
       .normalize('NFC')
   )
 }

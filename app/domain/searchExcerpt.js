@@ -12,34 +12,25 @@ const CHARACTER_PATTERN = /[^][\u0300-\u036f\u1160-\u11ff\u3099-\u309c\uff9e\uff
 const CHUNK_LENGTH = MAX_TRAILING_CHARACTER_COUNT + 1
 const CHUNK_PATTERN = new RegExp(`(?:${CHARACTER_PATTERN.source}){1,${CHUNK_LENGTH}}`, 'gu')
 
-/**
- * Returns the index of the substring whose folded form covers `foldedIndex`. Folding changes lengths in both directions
- * (ｺﾞ becomes ご, ½ becomes 1/2), so this bisects, which in total folds `substrings` once.
- */
-function findSubstringIndex(substrings, foldedIndex) {
-  let start = 0
-  let end = substrings.length
-  let foldedStart = 0
-  while (end - start > 1) {
-    const middle = Math.floor((start + end) / 2)
-    const foldedMiddle = foldedStart + foldSearchText(substrings.slice(start, middle).join('')).length
-    if (foldedIndex < foldedMiddle) {
-      end = middle
-    } else {
-      start = middle
-      foldedStart = foldedMiddle
-    }
-  }
-  return start
+const foldedCharacterCache = new Map()
+
+function foldCharacter(character) {
+  if (!foldedCharacterCache.has(character)) foldedCharacterCache.set(character, foldSearchText(character))
+  return foldedCharacterCache.get(character)
 }
 
-/** Returns the range of `substrings` that holds the first match of `pattern`, or `null`. */
-function findMatchRange(substrings, pattern) {
-  const [match] = foldSearchText(substrings.join('')).matchAll(pattern)
+/**
+ * Returns the range of `foldedSubstrings` that holds the first match of `pattern`, or `null`. A string index would not
+ * apply to the text as written, because folding changes lengths: ｺﾞ becomes ご, and ½ becomes 1/2.
+ */
+function findMatchRange(foldedSubstrings, pattern) {
+  const match = pattern.exec(foldedSubstrings.join(''))
   if (!match) return null
+  let offset = 0
+  const endOffsets = foldedSubstrings.map(substring => (offset += substring.length))
   return {
-    start: findSubstringIndex(substrings, match.index),
-    end: findSubstringIndex(substrings, match.index + match[0].length - 1) + 1,
+    start: endOffsets.findIndex(endOffset => endOffset > match.index),
+    end: endOffsets.findIndex(endOffset => endOffset >= match.index + match[0].length) + 1,
   }
 }
 
@@ -47,8 +38,8 @@ function findMatchRange(substrings, pattern) {
 function narrowLine(line, pattern) {
   if (line.length <= CHUNK_LENGTH) return line
   const chunks = line.match(CHUNK_PATTERN)
-  const { start, end } = findMatchRange(chunks, pattern)
-  return chunks.slice(Math.max(start - 1, 0), end + 1).join('')
+  const range = findMatchRange(chunks.map(foldSearchText), pattern)
+  return range ? chunks.slice(Math.max(range.start - 1, 0), range.end + 1).join('') : line
 }
 
 function shortenLeadingText(characters) {
@@ -59,7 +50,7 @@ function shortenLeadingText(characters) {
 }
 
 function splitAtMatches(characters, pattern) {
-  const range = findMatchRange(characters, pattern)
+  const range = findMatchRange(characters.map(foldCharacter), pattern)
   if (!range) return [{ text: characters.join(''), isMatch: false }]
   return [
     { text: characters.slice(0, range.start).join(''), isMatch: false },
@@ -69,17 +60,20 @@ function splitAtMatches(characters, pattern) {
 }
 
 /**
- * Returns the first line of `notes` whose folded form matches the global `pattern`, shortened around the match.
+ * Returns the first line of `notes` whose folded form matches `pattern`, shortened around the match.
  * @returns {{ text: string, isMatch: boolean }[]} The segments of the line as it was written, or none.
  */
 export function createExcerpt(notes, pattern) {
   const lineIndex = foldSearchText(notes)
     .split('\n')
-    .findIndex(line => line.search(pattern) !== -1)
+    .findIndex(line => pattern.test(line))
   if (lineIndex === -1) return []
 
   const characters = narrowLine(notes.split('\n')[lineIndex].trim(), pattern).match(CHARACTER_PATTERN)
-  const { start, end } = findMatchRange(characters, pattern)
+  const range = findMatchRange(characters.map(foldCharacter), pattern)
+  // In scripts such as Tamil, folding composes marks that CHARACTER_PATTERN leaves separate.
+  if (!range) return []
+  const { start, end } = range
   const excerptEnd = end + MAX_TRAILING_CHARACTER_COUNT
   return [
     { text: shortenLeadingText(characters.slice(0, start)), isMatch: false },

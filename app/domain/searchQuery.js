@@ -1,5 +1,4 @@
 import { foldSearchText } from './search'
-import { listSpellings } from './spellings'
 import { filterTags, normalizeTagName } from './tag'
 
 export const MAX_QUERY_LENGTH = 200
@@ -9,8 +8,8 @@ const WORD_PATTERN = /#+[^\s#]*|[^\s#]+/g
 const LAST_TAG_PATTERN = /[#＃][^#＃]*$/
 
 /**
- * A dish matches if it has one tag of each group, and contains one spelling of each group.
- * @typedef {{ tagIdGroups: string[][], spellingGroups: string[][] }} SearchCriteria
+ * A dish matches if it has one tag of each group, and contains one spelling of each folded term.
+ * @typedef {{ tagIdGroups: string[][], terms: string[] }} SearchCriteria
  */
 
 function splitIntoFoldedWords(text) {
@@ -48,7 +47,7 @@ export function parseSearchQuery(text, tags) {
     words = words.slice(tagMatch?.wordCount ?? 1)
   }
   if (tagIdGroups.length === 0 && terms.size === 0) return null
-  return { tagIdGroups, spellingGroups: [...terms].map(listSpellings) }
+  return { tagIdGroups, terms: [...terms] }
 }
 
 export function containsTagMarker(text) {

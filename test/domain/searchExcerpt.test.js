@@ -21,6 +21,10 @@ test('is empty when the notes do not match', () => {
   expect(formatExcerpt('Two onions.', 'salt')).toBe('')
 })
 
+test('is empty when the match depends on composing a Tamil vowel sign', () => {
+  expect(formatExcerpt('தோசை'.normalize('NFD').repeat(30), 'தோசை')).toBe('')
+})
+
 test('marks every match in the line', () => {
   expect(formatExcerpt('味噌と大根、味噌は後で', '大根', '味噌')).toBe('[味噌]と[大根]、[味噌]は後で')
 })

@@ -2,13 +2,15 @@ import fc from 'fast-check'
 
 import { foldSearchText } from '../../app/domain/search'
 import { listSpellings, MAX_SPELLING_COUNT } from '../../app/domain/spellings'
-import { AMBIGUOUS_SPELLINGS, SPELLING_GROUPS } from '../../app/domain/spellingTable'
+import { AMBIGUOUS_SPELLINGS, COMPOUNDS, SPELLING_GROUPS } from '../../app/domain/spellingTable'
 
 const TABLE_SPELLINGS = SPELLING_GROUPS.flat()
 
 describe('the table', () => {
   test('holds folded text only', () => {
-    expect(TABLE_SPELLINGS.map(foldSearchText)).toEqual(TABLE_SPELLINGS)
+    const texts = [TABLE_SPELLINGS, ...COMPOUNDS.values()].flat()
+
+    expect(texts.map(foldSearchText)).toEqual(texts)
   })
 
   test('holds each spelling once', () => {
@@ -17,6 +19,10 @@ describe('the table', () => {
 
   test('holds every ambiguous spelling', () => {
     expect(TABLE_SPELLINGS).toEqual(expect.arrayContaining([...AMBIGUOUS_SPELLINGS]))
+  })
+
+  test('has compounds for ambiguous spellings only', () => {
+    expect([...AMBIGUOUS_SPELLINGS]).toEqual(expect.arrayContaining([...COMPOUNDS.keys()]))
   })
 })
 
@@ -32,6 +38,19 @@ test.each([
   ['鯛めし', 'たいめし'],
   ['鰤大根', 'ぶり大根'],
   ['ちらし寿司', 'ちらしずし'],
+  ['寿司', 'ちらしずし'],
+  ['出汁', '白だし'],
+  ['塩鮭', '塩じゃけ'],
+  ['鶏肉', 'とり肉'],
+  ['鶏ひき肉', '鳥挽肉'],
+  ['ぶたばら', '豚ばら'],
+  ['たまごやき', '玉子焼'],
+  ['焼きそば', 'やきそば'],
+  ['ゆで卵', '茹で玉子'],
+  ['ごまあえ', '胡麻和え'],
+  ['湯豆腐', '湯どうふ'],
+  ['まーぼーどうふ', '麻婆豆腐'],
+  ['たまねぎとにんじんとたまごのしょうゆいため', '玉ねぎと人参と卵の醤油炒め'],
 ])('%s is also spelled %s', (term, spelling) => {
   expect(listSpellings(term)).toContain(spelling)
 })
@@ -46,6 +65,12 @@ test.each([
   ['鰤', '久しぶり'],
   ['牡蠣', 'かき混ぜる'],
   ['蕎麦', '焼きそば'],
+  ['出汁', '簡単だし安い'],
+  ['鶏', 'しっとり'],
+  ['豚', '落としぶた'],
+  ['肉', 'にんにく'],
+  ['餅', 'もちろん'],
+  ['丼', 'うどん'],
 ])('no spelling of %s occurs in %s', (term, text) => {
   expect(listSpellings(term).filter(spelling => text.includes(spelling))).toEqual([])
 })

@@ -31,7 +31,9 @@ describe('text', () => {
     ['CREME', 'Crème brûlée'],
     ['しょうゆ', '醤油ラーメン'],
     ['玉葱スープ', 'たまねぎスープ'],
+    ['しょうがやき', '豚の生姜焼き'],
     ['Curry #2', 'Curry #2'],
+    ['\0stew', 'Stew'],
   ])('%s finds %s', async (query, name) => {
     const device = await createDeviceWithDishes({ name }, { name: 'Curry' })
 
@@ -41,6 +43,7 @@ describe('text', () => {
   test.each([
     ['ハン', 'パン'],
     ['鯛', 'また食べたいカレー'],
+    ['なすのみそ炒め', '茄子の炒め物と味噌汁'],
   ])('%s does not find %s', async (query, name) => {
     const device = await createDeviceWithDishes({ name })
 
@@ -195,7 +198,7 @@ describe('input', () => {
     expect(searchStore.criteria).toBeNull()
 
     await jest.advanceTimersByTimeAsync(1)
-    expect(searchStore.criteria.spellingGroups).toEqual([['salt']])
+    expect(searchStore.criteria.terms).toEqual(['salt'])
   })
 
   test('over the limit runs no query', async () => {
