@@ -100,7 +100,7 @@ export class CalendarRepository {
     const dishes = await this.database.read(session =>
       selectDishSummaries(
         session,
-        `SELECT dishId FROM dishNameIndex WHERE cookedOn <= ? AND rating >= ?
+        `SELECT dishId FROM dishNameIndex WHERE cookedOn <= ? AND latestRating >= ?
          ORDER BY cookedOn DESC, createdAt DESC, dishId DESC LIMIT ?`,
         [addCalendarDays(today, -MIN_REPEAT_INTERVAL_DAYS), MIN_REPEAT_RATING, limit],
       ),

@@ -1,5 +1,5 @@
 import { foldDishName } from '../domain/search'
-import { selectDishPage, selectDishSummaries } from './dishSummaries'
+import { JOURNAL_ORDER_SQL, selectDishPage, selectDishSummaries } from './dishSummaries'
 
 /** Queries over entries that share a folded name, which count as one dish. */
 export class DishHistoryRepository {
@@ -28,6 +28,17 @@ export class DishHistoryRepository {
       return Number(foldedName === foldedText) + Number(foldedName.startsWith(foldedText))
     }
     return dishes.sort((first, second) => getMatchScore(second) - getMatchScore(first))
+  }
+
+  /** Resolves to the `{ id, cookedOn, notes }` of the latest entry of dish `name` that has notes, or to `null`. */
+  getLatestEntryWithNotes(name) {
+    return this.database.read(session =>
+      session.selectRow(
+        `SELECT id, cookedOn, notes FROM dishes WHERE foldedName = ? AND deletedAt IS NULL AND notes <> ''
+         ${JOURNAL_ORDER_SQL} LIMIT 1`,
+        [foldDishName(name)],
+      ),
+    )
   }
 
   /** Resolves to the latest `limit` of the other entries that have the name of entry `dishId`, and their total count. */

@@ -76,7 +76,7 @@ describe('listDishesToRepeat', () => {
     expect(getNames(await repository.listDishesToRepeat(today, 10))).toEqual(['30 days ago'])
   })
 
-  test('judges a dish by its latest entry alone', async () => {
+  test('judges a dish by its latest rating and date', async () => {
     const { repository } = await createJournal([
       ['Improved', '2026-01-01', 1],
       ['Improved', '2026-02-01', 4],
@@ -87,6 +87,19 @@ describe('listDishesToRepeat', () => {
     ])
 
     expect(await repository.listDishesToRepeat(TODAY, 10)).toMatchObject([{ name: 'Improved', cookedOn: '2026-02-01' }])
+  })
+
+  test('uses the previous rating of a dish whose latest entry is unrated', async () => {
+    const { repository } = await createJournal([
+      ['Curry', '2026-01-01', 5],
+      ['Curry', '2026-02-01'],
+      ['Stew', '2025-12-01', 5],
+      ['Stew', '2026-01-01', 2],
+      ['Stew', '2026-02-01'],
+      ['Toast', '2026-02-01'],
+    ])
+
+    expect(await repository.listDishesToRepeat(TODAY, 10)).toMatchObject([{ name: 'Curry', cookedOn: '2026-02-01' }])
   })
 
   test('keeps the dishes that qualified last, and lists them oldest first', async () => {

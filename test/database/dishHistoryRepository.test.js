@@ -43,6 +43,30 @@ describe('suggestDishes', () => {
   })
 })
 
+describe('getLatestEntryWithNotes', () => {
+  test('skips later entries that have no notes', async () => {
+    const { historyRepository } = await createJournal([
+      { name: 'Curry', cookedOn: '2025-01-01', notes: 'Too salty' },
+      { name: 'CURRY', cookedOn: '2025-02-01', notes: 'Half the salt' },
+      { name: 'Curry', cookedOn: '2025-03-01', notes: '' },
+    ])
+
+    expect(await historyRepository.getLatestEntryWithNotes('Curry')).toMatchObject({
+      cookedOn: '2025-02-01',
+      notes: 'Half the salt',
+    })
+  })
+
+  test('is null when only another dish has notes', async () => {
+    const { historyRepository } = await createJournal([
+      { name: 'Curry', notes: '' },
+      { name: 'Curry udon', notes: 'Too salty' },
+    ])
+
+    expect(await historyRepository.getLatestEntryWithNotes('Curry')).toBeNull()
+  })
+})
+
 describe('listOtherEntries', () => {
   test('lists the latest other entries of the same folded name, and counts all of them', async () => {
     const { dishIds, historyRepository } = await createJournal([
@@ -68,8 +92,11 @@ describe('listOtherEntries', () => {
 
 describe('dishNameIndex', () => {
   const EXPECTED_INDEX_SQL = `
-    SELECT foldedName, entryCount, id AS dishId, cookedOn, createdAt, rating FROM (
+    SELECT foldedName, entryCount, id AS dishId, cookedOn, createdAt, nullif(latestRating, 0) AS latestRating FROM (
       SELECT *, count(*) OVER (PARTITION BY foldedName) AS entryCount,
+        first_value(rating) OVER (
+          PARTITION BY foldedName ORDER BY rating > 0 DESC, cookedOn DESC, createdAt DESC, id DESC
+        ) AS latestRating,
         row_number() OVER (PARTITION BY foldedName ORDER BY cookedOn DESC, createdAt DESC, id DESC) AS rowNumber
       FROM dishes WHERE deletedAt IS NULL
     ) WHERE rowNumber = 1 ORDER BY foldedName`

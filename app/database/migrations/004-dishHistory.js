@@ -1,6 +1,9 @@
 const getLatestEntryUpdateSql = row => `
-  UPDATE dishNameIndex SET (dishId, cookedOn, createdAt, rating) = (
-    SELECT id, cookedOn, createdAt, rating FROM dishes WHERE foldedName = ${row}.foldedName AND deletedAt IS NULL
+  UPDATE dishNameIndex SET (dishId, cookedOn, createdAt) = (
+    SELECT id, cookedOn, createdAt FROM dishes WHERE foldedName = ${row}.foldedName AND deletedAt IS NULL
+    ORDER BY cookedOn DESC, createdAt DESC, id DESC LIMIT 1
+  ), latestRating = (
+    SELECT rating FROM dishes WHERE foldedName = ${row}.foldedName AND deletedAt IS NULL AND rating > 0
     ORDER BY cookedOn DESC, createdAt DESC, id DESC LIMIT 1
   ) WHERE foldedName = ${row}.foldedName;`
 
@@ -14,10 +17,12 @@ const REMOVE_OLD_ENTRY_SQL = `
   DELETE FROM dishNameIndex WHERE foldedName = old.foldedName AND entryCount = 0;
   ${getLatestEntryUpdateSql('old')}`
 
-// dishNameIndex has one row for each folded name of a live dish; its last four columns describe the latest entry.
+// dishNameIndex has one row for each folded name of a live dish; it holds the latest entry and the latest rating.
 // Triggers maintain it, because only they see the previous name of a renamed, tombstoned or hard-deleted row.
 export const CREATE_DISH_HISTORY_INDEXES = `
   CREATE INDEX dishesByFoldedName ON dishes (foldedName, cookedOn, createdAt, id) WHERE deletedAt IS NULL;
+  CREATE INDEX ratedDishesByFoldedName ON dishes (foldedName, cookedOn, createdAt, id, rating)
+    WHERE deletedAt IS NULL AND rating > 0;
 
   CREATE TABLE dishNameIndex (
     foldedName TEXT PRIMARY KEY,
@@ -25,9 +30,9 @@ export const CREATE_DISH_HISTORY_INDEXES = `
     dishId TEXT,
     cookedOn TEXT,
     createdAt INTEGER,
-    rating INTEGER
+    latestRating INTEGER
   ) STRICT, WITHOUT ROWID;
-  CREATE INDEX dishNamesByLatestEntry ON dishNameIndex (cookedOn, createdAt, dishId, rating);
+  CREATE INDEX dishNamesByLatestEntry ON dishNameIndex (cookedOn, createdAt, dishId, latestRating);
 
   CREATE TRIGGER indexInsertedDishName AFTER INSERT ON dishes BEGIN ${ADD_NEW_ENTRY_SQL} END;
   CREATE TRIGGER indexDeletedDishName AFTER DELETE ON dishes BEGIN ${REMOVE_OLD_ENTRY_SQL} END;
