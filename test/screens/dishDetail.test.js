@@ -2,6 +2,7 @@ import { act, fireEventAsync, screen, waitFor, within } from '@testing-library/r
 import { StatusBar } from 'expo-status-bar'
 
 import { getMediaPath, MEDIA_VARIANTS } from '../../app/domain/mediaPaths'
+import { MAX_BLOCK_LINE_COUNT } from '../../app/domain/textBlocks'
 import { addDish, createMediaItem, editDish, listDishNames } from '../support/builders'
 import { listStoredMediaFiles } from '../support/mediaFiles'
 import { enterText, expectVisibleDishes, pressControl, renderApp } from '../support/renderApp'
@@ -54,6 +55,12 @@ describe('Dish detail', () => {
     expect(screen.getByText('Friday, January 8, 2027')).toBeVisible()
     expect(screen.getByRole('img', { name: '4 stars' })).toBeVisible()
     expect(screen.getByText('Next time: less salt.')).toHaveProp('selectable', true)
+  })
+
+  test('splits notes of several hundred lines across text views', async () => {
+    await openDishDetail({ notes: `${'salt\n'.repeat(6 * MAX_BLOCK_LINE_COUNT)}Last line` })
+
+    expect(screen.getByText('Last line')).toBeVisible()
   })
 
   test('shows a link readably, and opens the stored URL', async () => {

@@ -6,6 +6,7 @@ import { SPACING } from '../../style/tokens'
 import { AppText } from '../core/AppText'
 import { Button } from '../core/Button'
 import { Chip, ChipGroup } from '../core/Chip'
+import { NotesText } from '../dish/NotesText'
 import { Stars } from '../dish/Stars'
 import { SyncNotice } from '../dish/SyncNotice'
 import { LinkRow } from './LinkRow'
@@ -38,7 +39,7 @@ export function DishFields({ dish, onAddNotes }) {
       {dish.notes.trim() === '' ? (
         <Button variant='secondary' icon='note-edit-outline' title={t('detail.addNotes')} onPress={onAddNotes} />
       ) : (
-        <AppText selectable>{dish.notes}</AppText>
+        <NotesText notes={dish.notes} />
       )}
       {dish.links.map(link => (
         <LinkRow key={link.id} url={link.url} />
