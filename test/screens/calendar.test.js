@@ -143,10 +143,10 @@ describe('the calendar', () => {
     }
   })
 
-  test('names the year of a dish last made over a year ago', async () => {
-    await openCalendar({ seed: device => addDish(device, { cookedOn: '2025-09-13', rating: 5 }) })
+  test('names the year of a dish last made a year ago', async () => {
+    await openCalendar({ seed: device => addDish(device, { cookedOn: '2026-01-08', rating: 5 }) })
 
-    expect(await screen.findByText('Last made in 2025')).toBeVisible()
+    expect(await screen.findByText('Last made in 2026')).toBeVisible()
   })
 
   test('defers its queries for a save on another tab until it is shown again', async () => {

@@ -8,7 +8,7 @@ import { DishSection } from '../dish/DishSection'
 import { DishTileRow } from '../dish/DishTileRow'
 
 /** An older date is ambiguous without its year. */
-const MAX_DAYS_WITHOUT_YEAR = 365
+const MAX_DAYS_WITHOUT_YEAR = 364
 
 export const RepeatSection = observer(function RepeatSection({ dishes }) {
   const { dateStore } = useStores()
@@ -24,7 +24,9 @@ export const RepeatSection = observer(function RepeatSection({ dishes }) {
 
   const renderCaption = dish => (
     <>
-      <AppText numberOfLines={1}>{dish.name}</AppText>
+      <AppText variant='label' numberOfLines={2}>
+        {dish.name}
+      </AppText>
       <AppText variant='caption' color='textMuted'>
         {formatLastCooked(dish)}
       </AppText>

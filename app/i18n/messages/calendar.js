@@ -2,7 +2,7 @@ export default {
   en: {
     emptyTitle: 'Nothing to look back on yet',
     emptyMessage: 'Each dish you write down fills a day of your calendar.',
-    emptyMonth: 'No dishes in this month. Tap a day to add one.',
+    emptyMonth: 'No dishes in this month.\nTap a day to add one.',
     currentMonth: 'This month',
     chooseMonth: 'Choose a month',
     previousMonth: 'Previous month',
@@ -22,7 +22,7 @@ export default {
   ja: {
     emptyTitle: 'ふりかえりはこれから',
     emptyMessage: '料理を記録すると、カレンダーに\n写真が並んでいきます。',
-    emptyMonth: 'この月の記録はありません。日付をタップして記録できます。',
+    emptyMonth: 'この月の記録はありません。\n日付をタップして記録できます。',
     currentMonth: '今月',
     chooseMonth: '月を選ぶ',
     previousMonth: '前の月',

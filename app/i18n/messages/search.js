@@ -22,7 +22,7 @@ export default {
     introMessage: '料理名やタグ、メモに書いた材料などから探せます。',
     partialCount: { other: '%{count}品以上' },
     noMatchTitle: '見つかりませんでした',
-    noMatchMessage: 'キーワードを減らすか、短くしてみてください。',
+    noMatchMessage: 'キーワードを減らすか、\n短くしてみてください。',
     clear: '検索をクリア',
   },
 }
