@@ -9,7 +9,8 @@ import { getTagKey } from './tag'
  * @property {string} id
  * @property {string} dishId
  * @property {object | null} baseDish The `Dish` as the editor loaded it, or `null` for a new dish.
- * @property {{ id: string, cookedOn: string, notes: string } | null} sourceDish The entry that a new dish repeats.
+ * @property {{ id, cookedOn, notes, tagNames, linkUrls } | null} sourceDish The entry that a new dish repeats, with
+ *   the tags and links that only it contributed.
  * @property {DraftValues} initialValues
  * @property {DraftValues} values
  * @property {DraftMediaItem[]} media
@@ -39,24 +40,31 @@ export function createEditDraft(dish, { id }) {
   return { id, dishId: dish.id, baseDish: dish, sourceDish: null, initialValues: values, values, media: dish.media }
 }
 
-/** Returns the `values` and `sourceDish` of a draft that takes the name of `dish` and adds its tags and links. */
-export function mergeSourceDish(values, dish) {
-  const { name, cookedOn, notes, tagNames, linkUrls } = getDishValues(dish)
+function excludeItems(items, excludedItems = []) {
+  return items.filter(item => !excludedItems.includes(item))
+}
+
+/**
+ * Returns the `values` and `sourceDish` of a draft after it takes the name, tags and links of `dish`. They replace those
+ * of its previous source; the user's own tags and links stay.
+ */
+export function mergeSourceDish({ values, sourceDish }, dish) {
+  const { name, cookedOn, notes, ...source } = getDishValues(dish)
+  const ownTagNames = excludeItems(values.tagNames, sourceDish?.tagNames)
+  const ownLinkUrls = excludeItems(values.linkUrls, sourceDish?.linkUrls)
+  const tagNames = removeDuplicates([...ownTagNames, ...source.tagNames], getTagKey).slice(0, MAX_TAG_COUNT)
+  const linkUrls = [...new Set([...ownLinkUrls, ...source.linkUrls])].slice(0, MAX_LINK_COUNT)
+  const addedLists = { tagNames: excludeItems(tagNames, ownTagNames), linkUrls: excludeItems(linkUrls, ownLinkUrls) }
   return {
-    sourceDish: { id: dish.id, cookedOn, notes },
-    values: {
-      ...values,
-      name,
-      tagNames: removeDuplicates([...values.tagNames, ...tagNames], getTagKey).slice(0, MAX_TAG_COUNT),
-      linkUrls: [...new Set([...values.linkUrls, ...linkUrls])].slice(0, MAX_LINK_COUNT),
-    },
+    sourceDish: { id: dish.id, cookedOn, notes, ...addedLists },
+    values: { ...values, name, tagNames, linkUrls },
   }
 }
 
 /** Returns the draft of a new entry that repeats `dish`. */
 export function createDraftFromDish(dish, { id, cookedOn }) {
   const draft = createBlankDraft({ id, cookedOn })
-  const { values, sourceDish } = mergeSourceDish(draft.values, dish)
+  const { values, sourceDish } = mergeSourceDish(draft, dish)
   return { ...draft, sourceDish, initialValues: values, values }
 }
 

@@ -178,6 +178,16 @@ describe('repeating a dish', () => {
     })
   })
 
+  test('drops the tags and links of one suggestion when another is applied', async () => {
+    const { device, session } = await openNewDish()
+    session.form.addTag('Spicy')
+    await session.applySuggestion((await addDish(device, SOURCE_FIELDS)).id)
+
+    await session.applySuggestion((await addDish(device, { name: 'Ramen', tagNames: ['Noodles'] })).id)
+
+    expect(session.form.values).toMatchObject({ name: 'Ramen', tagNames: ['Spicy', 'Noodles'], linkUrls: [] })
+  })
+
   test('adds no tag of a suggestion beyond the limit', async () => {
     const { device, session } = await openNewDish()
     const source = await addDish(device, SOURCE_FIELDS)

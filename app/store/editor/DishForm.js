@@ -101,7 +101,7 @@ export class DishForm {
   }
 
   applySourceDish(dish) {
-    const { values, sourceDish } = mergeSourceDish(this.values, dish)
+    const { values, sourceDish } = mergeSourceDish(this, dish)
     Object.assign(this.values, values)
     this.sourceDish = sourceDish
     this.replacementCounts.name += 1
