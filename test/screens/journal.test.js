@@ -1,6 +1,7 @@
 import { act, screen } from '@testing-library/react-native'
 
 import { addDish, createMediaItem } from '../support/builders'
+import { createTagNames } from '../support/editorHelpers'
 import { enterText, expectVisibleDishes, pressControl, renderApp } from '../support/renderApp'
 import { createTestDevice } from '../support/testDevice'
 
@@ -57,9 +58,17 @@ describe('the Journal', () => {
     await expectVisibleDishes(['Mapo tofu', 'Miso soup'])
   })
 
+  test('says so when no tag matches the text in the tag filter', async () => {
+    await renderApp({ seed: device => addDish(device, { tagNames: createTagNames(15) }) })
+
+    await pressControl('Any tag')
+    await enterText('Find a tag', 'Bread')
+
+    expect(screen.getByText(/^No tag matches/)).toBeOnTheScreen()
+  })
+
   test('finds a tag to filter by among many', async () => {
-    const tagNames = Array.from({ length: 14 }, (_, index) => `Tag ${index}`)
-    await renderApp({ seed: device => addDish(device, { tagNames: [...tagNames, 'パン'] }) })
+    await renderApp({ seed: device => addDish(device, { tagNames: [...createTagNames(14), 'パン'] }) })
 
     await pressControl('Any tag')
     await enterText('Find a tag', 'ぱん')

@@ -11,6 +11,8 @@ import { getSyncNoticeText, SyncNotice } from './SyncNotice'
 import { Thumbnail } from './Thumbnail'
 
 const MAX_SHOWN_TAG_COUNT = 3
+// Wider than the space inside a tag name.
+const TAG_SEPARATOR = '\u00a0 '
 
 /**
  * A `DishSummary` in a list. `onPress` receives the dish's id. The children follow the tags, and a screen reader speaks
@@ -29,7 +31,7 @@ export const DishRow = memo(function DishRow({
   const tagText = dish.tags
     .slice(0, MAX_SHOWN_TAG_COUNT)
     .map(tag => `#${tag.name}`)
-    .join('  ')
+    .join(TAG_SEPARATOR)
   const labelParts = [
     dish.name,
     dateText,

@@ -43,6 +43,9 @@ export const TagFilterSheet = observer(function TagFilterSheet(choiceProps) {
           onChangeText={setSearchText}
         />
       )}
+      {searchText !== '' && matchingTags.length === 0 && (
+        <AppText color='textMuted'>{t('journal.noMatchingTag')}</AppText>
+      )}
       {matchingTags.length > MAX_LISTED_TAG_COUNT && (
         <AppText variant='caption' color='textMuted'>
           {t('journal.moreTags', { count: MAX_LISTED_TAG_COUNT })}
