@@ -42,8 +42,10 @@ function InterfaceProviders({ children }) {
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <KeyboardProvider>
           <PaperProvider theme={paperTheme}>
-            <SheetHost>{children}</SheetHost>
-            <ToastHost />
+            <SheetHost>
+              {children}
+              <ToastHost />
+            </SheetHost>
           </PaperProvider>
         </KeyboardProvider>
       </SafeAreaProvider>

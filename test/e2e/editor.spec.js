@@ -152,11 +152,29 @@ test.describe('west of UTC', () => {
     await openNewDish(page, 'Curry')
 
     await getButton(page, 'Choose a date, Mar 20, 2025').click()
-    // The test id holds a zero-based month.
-    await page.getByTestId('react-native-paper-dates-day-2025-2-1').click()
+    await page.getByRole('radio', { name: 'Saturday, March 1, 2025' }).click()
 
     await expect(getButton(page, 'Choose a date, Mar 1, 2025')).toBeVisible()
   })
+})
+
+test('has no accessibility violations in the date picker', async ({ page }) => {
+  await openNewDish(page, 'Curry')
+
+  await getButton(page, /^Choose a date/).click()
+
+  await expect(page.getByRole('dialog').getByRole('radio', { checked: true })).toBeInViewport()
+  await expectNoAxeViolations(page)
+})
+
+test('takes several tags without another click', async ({ page }) => {
+  await openNewDish(page, 'Curry')
+  await getInput(page, 'Add a tag').click()
+
+  for (const tagName of ['Spicy', 'Quick']) {
+    await page.keyboard.type(`${tagName}\n`)
+    await expect(getButton(page, `Remove tag ${tagName}`)).toBeVisible()
+  }
 })
 
 test('scrolls an error into view on Save', async ({ page }) => {

@@ -89,6 +89,19 @@ describe('a new dish', () => {
     expect(screen.getByText('Saturday, March 1, 2025')).toBeVisible()
   })
 
+  test('takes a date in another year from the calendar', async () => {
+    const device = await renderNewDishEditor()
+    await enterText('Dish name', 'Curry')
+
+    await pressControl('Choose a date, Jan 8, 2027')
+    await pressControl('January 2027')
+    await pressControl('Previous year')
+    await pressControl('March 2026', 'radio')
+    await pressControl('Sunday, March 1, 2026', 'radio')
+
+    expect(await pressSave(device)).toMatchObject({ cookedOn: '2026-03-01' })
+  })
+
   test('is unrated after its selected star is pressed again', async () => {
     await renderNewDishEditor()
 
@@ -208,6 +221,15 @@ describe('Cancel', () => {
 
     expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen()
   })
+})
+
+test('a sheet is hidden from screen readers while another covers it', async () => {
+  await renderNewDishEditor()
+  await pressControl('Choose a date, Jan 8, 2027')
+
+  await pressControl('January 2027')
+
+  expect(screen.getByRole('heading')).toHaveTextContent('Choose a month')
 })
 
 describe('after the app was killed in the editor', () => {

@@ -1,4 +1,4 @@
-import { useState } from 'react'
+import { useRef, useState } from 'react'
 
 import { useTranslator } from '../../context/AppContext'
 import { DELETION_KEYWORD, isDeletionKeyword } from '../../domain/accountDeletion'
@@ -10,6 +10,7 @@ import { DeviceOnlyNote } from './DeviceOnlyNote'
 
 function KeywordSheet({ message, onConfirm, onClose }) {
   const { t } = useTranslator()
+  const inputRef = useRef(null)
   const [keywordText, setKeywordText] = useState('')
   const [hasSubmitted, setHasSubmitted] = useState(false)
   const isConfirmed = isDeletionKeyword(keywordText)
@@ -20,9 +21,14 @@ function KeywordSheet({ message, onConfirm, onClose }) {
   }
 
   return (
-    <Sheet title={t('account.deleteAccount.keywordTitle')} message={message} onClose={onClose}>
+    <Sheet
+      title={t('account.deleteAccount.keywordTitle')}
+      message={message}
+      initialFocusRef={inputRef}
+      onClose={onClose}
+    >
       <TextField
-        autoFocus
+        ref={inputRef}
         label={t('account.deleteAccount.keywordLabel', { keyword: DELETION_KEYWORD })}
         error={hasSubmitted && !isConfirmed && t('account.deleteAccount.keywordError', { keyword: DELETION_KEYWORD })}
         keyboardType='ascii-capable'

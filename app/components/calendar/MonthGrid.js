@@ -4,19 +4,13 @@ import { useTranslator } from '../../context/AppContext'
 import { listWeeksOfMonth } from '../../domain/calendarMonth'
 import { SPACING } from '../../style/tokens'
 import { AppText } from '../core/AppText'
-import { CELL_PADDING, DayCell } from './DayCell'
+import { CELL_PADDING } from './DayCell'
 
-/** The days of a `CalendarMonth`. `onSelectDay` receives the date and, if it has dishes, its item of `days`. */
-export function MonthGrid({ calendarMonth, today, onSelectDay }) {
+/** The weeks of a YYYY-MM `month`. `renderDay` receives each YYYY-MM-DD date. */
+export function MonthGrid({ month, renderDay }) {
   const { formatDate } = useTranslator()
-  const weeks = listWeeksOfMonth(calendarMonth.month)
+  const weeks = listWeeksOfMonth(month)
   const completeWeek = weeks.find(week => !week.includes(null))
-  const daysByDate = new Map(calendarMonth.days.map(day => [day.coverDish.cookedOn, day]))
-
-  function renderCell(date) {
-    const day = daysByDate.get(date)
-    return <DayCell date={date} day={day} isToday={date === today} onPress={() => onSelectDay(date, day)} />
-  }
 
   return (
     <View style={styles.grid}>
@@ -31,7 +25,7 @@ export function MonthGrid({ calendarMonth, today, onSelectDay }) {
         <View key={weekIndex} style={styles.week}>
           {week.map((date, columnIndex) => (
             <View key={columnIndex} style={styles.column}>
-              {date && renderCell(date)}
+              {date && renderDay(date)}
             </View>
           ))}
         </View>

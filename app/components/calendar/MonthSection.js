@@ -9,6 +9,7 @@ import { ROUTES } from '../../routes'
 import { SPACING } from '../../style/tokens'
 import { AppText } from '../core/AppText'
 import { StatisticsRow } from '../core/StatisticsRow'
+import { DayCell } from './DayCell'
 import { DaySheet } from './DaySheet'
 import { MonthGrid } from './MonthGrid'
 import { MonthSelector } from './MonthSelector'
@@ -35,6 +36,7 @@ export const MonthSection = observer(function MonthSection({ calendarMonth }) {
   const { calendarStore, dateStore } = useStores()
   const { openDish } = useDishNavigation()
   const [sheetDate, setSheetDate] = useState(null)
+  const { today } = dateStore
 
   function showDish(dishId) {
     setSheetDate(null)
@@ -52,10 +54,15 @@ export const MonthSection = observer(function MonthSection({ calendarMonth }) {
     else setSheetDate(date)
   }
 
+  function renderDay(date) {
+    const day = calendarMonth.days.find(({ coverDish }) => coverDish.cookedOn === date)
+    return <DayCell date={date} day={day} isToday={date === today} onPress={() => selectDay(date, day)} />
+  }
+
   return (
     <View>
       <MonthSelector month={calendarStore.month} onSelect={calendarStore.selectMonth} />
-      <MonthGrid calendarMonth={calendarMonth} today={dateStore.today} onSelectDay={selectDay} />
+      <MonthGrid month={calendarMonth.month} renderDay={renderDay} />
       <View style={styles.statistics}>
         <MonthStatistics calendarMonth={calendarMonth} />
       </View>

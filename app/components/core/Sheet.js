@@ -1,6 +1,6 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet'
 import { NavigationContext, useIsFocused } from '@react-navigation/native'
-import { useContext, useEffect } from 'react'
+import { useContext, useEffect, useEffectEvent } from 'react'
 import { BackHandler, Keyboard, Platform, Pressable, StyleSheet, View } from 'react-native'
 import { Portal } from 'react-native-paper'
 import Animated, { FadeIn, FadeOut } from 'react-native-reanimated'
@@ -25,22 +25,24 @@ function SheetBackground({ style }) {
   return <View style={[style, useStyles().background]} />
 }
 
+/** Subscribes once, because the latest subscriber gets the press and that must be the topmost sheet. */
 function useAndroidBackButton(onPress) {
+  const handlePress = useEffectEvent(() => onPress?.())
   useEffect(() => {
     if (Platform.OS !== 'android') return
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onPress?.()
+      handlePress()
       return true
     })
     return () => subscription.remove()
-  }, [onPress])
+  }, [])
 }
 
-function OpenSheet({ title, message, onClose, children }) {
+function OpenSheet({ title, message, initialFocusRef, onClose, children }) {
   const styles = useStyles()
   const insets = useSafeAreaInsets()
   const keyboardHeight = useKeyboardHeight()
-  useSheetRegistration()
+  const { isCovered } = useSheetRegistration()
   useAndroidBackButton(onClose)
   useEffect(() => {
     Keyboard.dismiss()
@@ -50,14 +52,16 @@ function OpenSheet({ title, message, onClose, children }) {
     <Portal>
       <Animated.View
         role='dialog'
-        aria-modal
+        aria-modal={!isCovered}
+        aria-hidden={isCovered}
         aria-label={title}
         onAccessibilityEscape={onClose}
-        entering={FADE_IN}
         exiting={FADE_OUT}
         style={StyleSheet.absoluteFill}
       >
-        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={[StyleSheet.absoluteFill, styles.backdrop]} />
+        <Animated.View entering={FADE_IN} style={StyleSheet.absoluteFill}>
+          <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={styles.backdrop} />
+        </Animated.View>
         <BottomSheet
           accessible={false}
           accessibilityRole={null}
@@ -67,6 +71,7 @@ function OpenSheet({ title, message, onClose, children }) {
           enablePanDownToClose={Boolean(onClose)}
           handleComponent={SheetHandle}
           backgroundComponent={SheetBackground}
+          onChange={index => index >= 0 && initialFocusRef?.current?.focus()}
           onClose={onClose}
         >
           <BottomSheetScrollView keyboardShouldPersistTaps='handled'>
@@ -94,14 +99,14 @@ function ScreenSheet(props) {
 /**
  * A bottom sheet with `title`, `message` and children; it is open while it is mounted. A swipe, the backdrop and the back
  * button call `onClose`; without `onClose` the user cannot dismiss it. The children render in a portal, outside the
- * navigator's context.
+ * navigator's context. The input of `initialFocusRef` takes focus once the sheet is on screen; `autoFocus` is too early.
  */
 export function Sheet(props) {
   return useContext(NavigationContext) ? <ScreenSheet {...props} /> : <OpenSheet {...props} />
 }
 
 const useStyles = createStylesHook(colors => ({
-  backdrop: { backgroundColor: colors.backdrop },
+  backdrop: { flex: 1, backgroundColor: colors.backdrop },
   background: {
     borderTopLeftRadius: RADIUS.surface,
     borderTopRightRadius: RADIUS.surface,

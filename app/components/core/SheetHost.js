@@ -1,26 +1,32 @@
-import { createContext, useContext, useEffect, useState } from 'react'
+import { createContext, useContext, useEffect, useId, useMemo, useState } from 'react'
 import { StyleSheet, View } from 'react-native'
+import { Portal } from 'react-native-paper'
 
-const SetSheetCountContext = createContext(null)
+const SheetStackContext = createContext(null)
 
-/** Marks the calling component as an open sheet while it is mounted. */
+/** Marks the calling component as an open sheet while it is mounted. Returns whether a later sheet covers it. */
 export function useSheetRegistration() {
-  const setSheetCount = useContext(SetSheetCountContext)
+  const { sheetIds, setSheetIds } = useContext(SheetStackContext)
+  const sheetId = useId()
   useEffect(() => {
-    setSheetCount(count => count + 1)
-    return () => setSheetCount(count => count - 1)
-  }, [setSheetCount])
+    setSheetIds(ids => [...ids, sheetId])
+    return () => setSheetIds(ids => ids.filter(id => id !== sheetId))
+  }, [setSheetIds, sheetId])
+  return { isCovered: sheetIds.slice(0, -1).includes(sheetId) }
 }
 
-/** Hides its children from screen readers while a sheet covers them. */
+/** Shows the open sheets above its children, and meanwhile hides the children from screen readers. */
 export function SheetHost({ children }) {
-  const [sheetCount, setSheetCount] = useState(0)
+  const [sheetIds, setSheetIds] = useState([])
+  const sheetStack = useMemo(() => ({ sheetIds, setSheetIds }), [sheetIds])
   return (
-    <SetSheetCountContext value={setSheetCount}>
-      <View collapsable={false} aria-hidden={sheetCount > 0} style={styles.content}>
-        {children}
-      </View>
-    </SetSheetCountContext>
+    <SheetStackContext value={sheetStack}>
+      <Portal.Host>
+        <View collapsable={false} aria-hidden={sheetIds.length > 0} style={styles.content}>
+          {children}
+        </View>
+      </Portal.Host>
+    </SheetStackContext>
   )
 }
 

@@ -72,6 +72,7 @@ export const TagsField = observer(function TagsField({ form }) {
           autoComplete='off'
           enterKeyHint='enter'
           submitBehavior='submit'
+          blurOnSubmit={false}
           onSubmitEditing={() => form.addTag()}
           style={styles.box}
           inputStyle={styles.input}

@@ -1,4 +1,5 @@
 import { useState } from 'react'
+import { en, ja, registerTranslation, TimePickerModal } from 'react-native-paper-dates'
 
 import { useTranslator } from '../../context/AppContext'
 import { parseReminderTime, toReminderTime } from '../../domain/reminder'
@@ -7,9 +8,11 @@ import { RADIUS, SPACING } from '../../style/tokens'
 import { AppText } from '../core/AppText'
 import { Field } from '../core/Field'
 import { Icon } from '../core/Icon'
-import { TimePickerModal } from '../core/pickerModals'
 import { Touchable } from '../core/Touchable'
 import { formatReminderTime } from './reminderText'
+
+registerTranslation('en', en)
+registerTranslation('ja', ja)
 
 /** From typed input the picker can return a fraction, or 24 for both "24:00" and "12 PM". */
 function normalizeHours(hours, is24HourClock) {

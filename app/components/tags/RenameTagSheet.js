@@ -1,5 +1,5 @@
 import { observer } from 'mobx-react-lite'
-import { useState } from 'react'
+import { useRef, useState } from 'react'
 
 import { useStores, useTranslator } from '../../context/AppContext'
 import { MAX_TAG_NAME_LENGTH } from '../../domain/limits'
@@ -12,6 +12,7 @@ import { TextField } from '../core/TextField'
 export const RenameTagSheet = observer(function RenameTagSheet({ tag, onClose }) {
   const { tagStore, toastStore } = useStores()
   const { t } = useTranslator()
+  const inputRef = useRef(null)
   const [name, setName] = useState(tag.name)
   const [hasSubmitted, setHasSubmitted] = useState(false)
   const nameError = getTagNameError(name)
@@ -24,9 +25,9 @@ export const RenameTagSheet = observer(function RenameTagSheet({ tag, onClose })
   }
 
   return (
-    <Sheet title={t('tags.renameTitle')} onClose={onClose}>
+    <Sheet title={t('tags.renameTitle')} initialFocusRef={inputRef} onClose={onClose}>
       <TextField
-        autoFocus
+        ref={inputRef}
         label={t('tags.name')}
         defaultValue={tag.name}
         error={hasSubmitted && nameError && t(`tags.errors.${nameError}`, { count: MAX_TAG_NAME_LENGTH })}

@@ -33,7 +33,7 @@ export default {
       yesterday: 'Yesterday',
       chooseLabel: 'Choose a date, %{date}',
       fromPhoto: 'Use photo’s date: %{date}',
-      done: 'Done',
+      pickerTitle: 'When did you cook it?',
     },
     rating: { label: 'Want it again?', clear: 'Clear', clearLabel: 'Clear rating' },
     notes: {
@@ -118,7 +118,7 @@ export default {
       yesterday: '昨日',
       chooseLabel: '日付を選ぶ、%{date}',
       fromPhoto: '撮影日（%{date}）にする',
-      done: '完了',
+      pickerTitle: '作った日を選ぶ',
     },
     rating: { label: 'また食べたい？', clear: 'クリア', clearLabel: '評価をクリア' },
     notes: {
@@ -154,7 +154,7 @@ export default {
       unnamedMessage: '保存する前にアプリが終了しました。入力した内容は残っています。',
       resume: '続きを書く',
       discard: '下書きを破棄',
-      postpone: '次回また確認する',
+      postpone: 'あとで決める',
     },
     errors: {
       nameRequired: '料理名を入力してください。',
