@@ -1,4 +1,5 @@
 import '@expo/metro-runtime'
+import './preview.css'
 
 import { registerRootComponent } from 'expo'
 
@@ -6,26 +7,29 @@ import App from '../App'
 import { createPreviewServices } from './createPreviewServices'
 import { isDesktopWindow, showPhoneFrame } from './phoneFrame'
 import { seedSampleJournal } from './sample/seedSampleJournal'
+import { acquireTabLock, isTabLockHeld } from './tabLock'
 
 const HAS_STARTED_KEY = 'preview.hasStarted'
 
-async function loadSampleJournal(services) {
-  const progressBar = document.createElement('progress')
-  progressBar.ariaLabel = 'Preparing the sample journal'
-  progressBar.style.cssText = 'position: fixed; inset: 0; margin: auto'
-  document.body.append(progressBar)
-  await seedSampleJournal(services)
-  progressBar.remove()
+/** The app's first render replaces `text`. */
+function showStatus(text) {
+  const status = Object.assign(document.createElement('p'), { className: 'preview-status', textContent: text })
+  document.getElementById('root').replaceChildren(status)
 }
 
 // `?journal=empty` skips the sample journal, and `?permissions=denied` denies the camera and notifications.
 async function startPreview() {
+  if (await isTabLockHeld()) showStatus('The journal is open in another tab. Close that tab to continue here.')
+  await acquireTabLock()
+
   const parameters = new URLSearchParams(window.location.search)
   const services = await createPreviewServices({ arePermissionsDenied: parameters.get('permissions') === 'denied' })
 
-  const isFirstStart = localStorage.getItem(HAS_STARTED_KEY) === null
+  if (localStorage.getItem(HAS_STARTED_KEY) === null && parameters.get('journal') !== 'empty') {
+    showStatus('Preparing the sample journal…')
+    await seedSampleJournal(services)
+  }
   localStorage.setItem(HAS_STARTED_KEY, 'true')
-  if (isFirstStart && parameters.get('journal') !== 'empty') await loadSampleJournal(services)
 
   registerRootComponent(() => <App services={services} />)
 }

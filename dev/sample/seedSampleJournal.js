@@ -15,23 +15,12 @@ const RECENT_DAY_COUNT = 10
 const RECENT_PICTURE_SIZE = 720
 const OLDER_PICTURE_SIZE = 440
 
-const toProcessedFile = ({ blob, size }) => ({ uri: URL.createObjectURL(blob), width: size, height: size })
-
-function importPicture({ fileStorage, generateId }, { full, thumbnail }) {
-  // The worker has encoded both files, so the main thread does not decode and encode them again.
-  const mediaProcessor = {
-    compressPhoto: async () => toProcessedFile(full),
-    createThumbnail: async () => toProcessedFile(thumbnail),
-  }
-  const asset = { uri: URL.createObjectURL(full.blob), kind: 'photo', bytes: full.blob.size, durationSec: null }
-  return importPickedAsset({ fileStorage, mediaProcessor }, asset, { id: generateId() })
-}
-
 function importPictures(services, workerPool, dishKey, { daysAgo, pictureCount = 1 }) {
   const size = daysAgo < RECENT_DAY_COUNT ? RECENT_PICTURE_SIZE : OLDER_PICTURE_SIZE
   const imports = Array.from({ length: pictureCount }, async (_, pictureIndex) => {
-    const picture = await workerPool.drawPicture({ dishKey, seed: daysAgo, pictureIndex, size })
-    return importPicture(services, picture)
+    const blob = await workerPool.drawPicture({ dishKey, seed: daysAgo, pictureIndex, size })
+    const asset = { uri: URL.createObjectURL(blob), kind: 'photo', bytes: blob.size, durationSec: null, takenOn: null }
+    return importPickedAsset(services, asset, { id: services.generateId() })
   })
   return Promise.all(imports)
 }
@@ -54,16 +43,20 @@ function buildDishInputs(services, workerPool) {
   )
 }
 
-/** Saves the sample journal in the system language, with dates relative to today. */
+/**
+ * Saves the sample journal in the system language, with dates relative to today. Pictures and dishes take the same path
+ * as those from the editor.
+ */
 export async function seedSampleJournal(services) {
   const database = new Database(services.openSqlConnection)
   const workerPool = new PictureWorkerPool()
   try {
     const dishInputs = buildDishInputs(services, workerPool)
     await database.open()
-    // A commit is slow in a browser, so all saves share one transaction.
+    // All saves join one transaction, so a reload leaves no partial journal.
     await database.write(async session => {
-      const dishRepository = new DishRepository({ ...services, database: { write: callback => callback(session) } })
+      const openTransaction = { write: callback => callback(session) }
+      const dishRepository = new DishRepository({ ...services, database: openTransaction })
       for (const dishInput of dishInputs) await dishRepository.saveDish(await dishInput)
     })
   } finally {

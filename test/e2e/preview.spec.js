@@ -1,4 +1,4 @@
-import { expect, test } from './fixtures'
+import { chooseFiles, createJpegFile, expect, test } from './fixtures'
 
 test('keeps the sample journal and its photos across a reload', async ({ page }) => {
   const firstRow = page.getByTestId('dish-row').first()
@@ -17,6 +17,43 @@ test('loads the sample journal at the first start only', async ({ page }) => {
   await page.goto('/')
 
   await expect(page.getByText('No dishes yet')).toBeVisible()
+})
+
+test('loads the sample journal after a reload interrupted the first attempt', async ({ page }) => {
+  // The pictures cannot be drawn while the request for their worker is pending.
+  await page.context().route(/pictureWorker/, () => {})
+  await page.goto('/')
+  await expect(page.getByText('Preparing the sample journal')).toBeVisible()
+
+  await page.goto('about:blank')
+  await page.context().unroute(/pictureWorker/)
+  await page.goto('/')
+
+  await page.getByTestId('dish-row').first().waitFor()
+  await expect(page.getByText('No dishes yet')).toBeHidden()
+})
+
+test('opens the journal in a second tab once the first is closed', async ({ page, context }) => {
+  await page.goto('/?journal=empty')
+  await expect(page.getByText('No dishes yet')).toBeVisible()
+  const secondTab = await context.newPage()
+  await secondTab.goto('/')
+  await expect(secondTab.getByText('The journal is open in another tab')).toBeVisible()
+
+  await page.close()
+
+  await expect(secondTab.getByText('No dishes yet')).toBeVisible()
+})
+
+test('offers the date on which a picked photo was taken', async ({ page }) => {
+  await page.goto('/?journal=empty')
+  await page.getByRole('button', { name: 'Add' }).first().click()
+  await page.getByRole('button', { name: 'Add a photo or video' }).click()
+  const photo = await createJpegFile(page, { exif: { dateTimeOriginal: '2025:03:01 19:30:00' } })
+
+  await chooseFiles(page.getByRole('button', { name: 'Choose from library' }), [photo])
+
+  await expect(page.getByRole('button', { name: /Mar 1, 2025/ })).toBeVisible()
 })
 
 test('shows the app at the size of a phone in a desktop window', async ({ page }) => {

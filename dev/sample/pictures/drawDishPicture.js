@@ -14,8 +14,7 @@ import { Random } from './Random'
 import { renderScene } from './renderScene'
 import { Scene } from './Scene'
 
-const JPEG_QUALITY = 0.9
-const THUMBNAIL_SIZE = 320
+const JPEG_QUALITY = 0.95
 const DRAW_FUNCTIONS = {
   curry: drawCurry,
   gyoza: drawGyoza,
@@ -37,18 +36,9 @@ const CAMERAS = [
   { x: -12, y: 12, angle: -1.1, zoom: 1.25 },
 ]
 
-const createContext = size => new OffscreenCanvas(size, size).getContext('2d', { willReadFrequently: true })
-
-async function encodeJpeg(sourceCanvas, size) {
-  const context = createContext(size)
-  context.imageSmoothingQuality = 'medium'
-  context.drawImage(sourceCanvas, 0, 0, size, size)
-  return { blob: await context.canvas.convertToBlob({ type: 'image/jpeg', quality: JPEG_QUALITY }), size }
-}
-
 /**
- * Resolves to a square picture and its thumbnail, each as `{ blob, size }`. `seed` selects the tableware and the
- * arrangement, and `pictureIndex` one of `CAMERAS`.
+ * Resolves to the Blob of a square JPEG. `seed` selects the tableware and the arrangement, and `pictureIndex` one of
+ * `CAMERAS`.
  */
 export async function drawDishPicture({ dishKey, seed, pictureIndex, size }) {
   const random = new Random(seed)
@@ -61,8 +51,7 @@ export async function drawDishPicture({ dishKey, seed, pictureIndex, size }) {
   })
   DRAW_FUNCTIONS[dishKey](scene)
 
-  const context = createContext(size)
-  const { canvas } = context
-  context.putImageData(renderScene(scene), 0, 0)
-  return { full: await encodeJpeg(canvas, size), thumbnail: await encodeJpeg(canvas, THUMBNAIL_SIZE) }
+  const canvas = new OffscreenCanvas(size, size)
+  canvas.getContext('2d', { willReadFrequently: true }).putImageData(renderScene(scene), 0, 0)
+  return canvas.convertToBlob({ type: 'image/jpeg', quality: JPEG_QUALITY })
 }
