@@ -66,6 +66,7 @@ export function selectDishPage(session, source, { limit, after, dishIds }, extra
     conditions.push(`id IN ${JSON_LIST}`)
     parameters.push(JSON.stringify(dishIds))
   }
-  const idQuerySql = `SELECT id FROM (${source.sql}) WHERE ${conditions.join(' AND ')} ${JOURNAL_ORDER_SQL} LIMIT ?`
+  // Without the unary plus, SQLite compiles the statement a second time once the limit is bound.
+  const idQuerySql = `SELECT id FROM (${source.sql}) WHERE ${conditions.join(' AND ')} ${JOURNAL_ORDER_SQL} LIMIT +?`
   return selectDishSummaries(session, idQuerySql, [...parameters, limit], extraColumns)
 }
