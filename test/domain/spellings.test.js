@@ -71,6 +71,8 @@ test.each([
   ['肉', 'にんにく'],
   ['餅', 'もちろん'],
   ['丼', 'うどん'],
+  ['鍋', 'おおきなべーこん'],
+  ['きな粉', '好きなこと'],
 ])('no spelling of %s occurs in %s', (term, text) => {
   expect(listSpellings(term).filter(spelling => text.includes(spelling))).toEqual([])
 })
