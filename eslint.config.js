@@ -19,17 +19,37 @@ const LAYERS = [
 const SERVICE_DIRECTORIES = ['platform', 'api']
 const CORE_DIRECTORIES = ['store', 'sync', 'backup', 'media', 'database', 'i18n', 'domain']
 
-const HERMES_MESSAGE = 'Hermes does not implement it.'
-const HERMES_MISSING_PROPERTIES = [
+const MISSING_API_MESSAGE = 'Hermes and React Native do not implement it.'
+const PHONE_MISSING_PROPERTIES = [
   { property: 'toSorted' },
   { object: 'Object', property: 'groupBy' },
   { object: 'Map', property: 'groupBy' },
   { object: 'Array', property: 'fromAsync' },
   { object: 'Intl', allowProperties: ['Collator', 'NumberFormat', 'DateTimeFormat'] },
-  ...['union', 'intersection', 'difference', 'isSubsetOf'].map(property => ({ property })),
-  // React Native's AbortSignal polyfill has neither this method nor `reason`.
+  { object: 'StyleSheet', property: 'absoluteFillObject' },
+  { object: 'signal', property: 'reason' },
   { property: 'throwIfAborted' },
 ]
+const PHONE_MISSING_GLOBALS = [
+  'Buffer',
+  'CompressionStream',
+  'DecompressionStream',
+  'FinalizationRegistry',
+  'Iterator',
+  'WebAssembly',
+  'crypto',
+  'document',
+  'localStorage',
+  'navigator',
+  'window',
+]
+const ITERATOR_HELPER_SELECTOR = [
+  'CallExpression[callee.property.name=/^(map|filter|find|some|every|reduce|forEach|flatMap|toArray|take|drop)$/]',
+  '[callee.object.callee.property.name=/^(keys|values|entries|matchAll)$/]',
+  ':not([callee.object.callee.object.name="Object"])',
+].join('')
+const UNMAPPED_ARIA_LABEL_SELECTOR =
+  'JSXOpeningElement[name.name=/^(ActivityIndicator|ScrollView|FlatList|Switch)$/] > JSXAttribute[name.name="aria-label"]'
 
 const toAppPaths = directories => directories.map(directory => `./app/${directory}`)
 
@@ -66,12 +86,17 @@ module.exports = defineConfig([
       'no-console': 'error',
       'no-restricted-globals': [
         'error',
-        ...['crypto', 'Buffer', 'window', 'document'].map(name => ({ name, message: HERMES_MESSAGE })),
+        ...PHONE_MISSING_GLOBALS.map(name => ({ name, message: MISSING_API_MESSAGE })),
         { name: '__DEV__', message: 'An entry point passes in what differs between builds.' },
+      ],
+      'no-restricted-syntax': [
+        'error',
+        { selector: ITERATOR_HELPER_SELECTOR, message: 'Hermes has no iterator helpers; spread into an array first.' },
+        { selector: UNMAPPED_ARIA_LABEL_SELECTOR, message: 'On a phone this component needs accessibilityLabel.' },
       ],
       'no-restricted-properties': [
         'error',
-        ...HERMES_MISSING_PROPERTIES.map(restriction => ({ ...restriction, message: HERMES_MESSAGE })),
+        ...PHONE_MISSING_PROPERTIES.map(restriction => ({ ...restriction, message: MISSING_API_MESSAGE })),
       ],
     },
   },
