@@ -50,8 +50,13 @@ export async function readFromFile(fileStorage, uri, callback) {
 /** Calls `callback` with a `WritableStream` to `path`, and closes the file afterwards. */
 export async function writeToFile(fileStorage, path, callback) {
   const fileWriter = await fileStorage.openWriter(path).catch(throwFileAccessError)
+  let lastWrite
   try {
-    await callback(new WritableStream({ write: bytes => fileWriter.write(bytes).catch(throwFileAccessError) }))
+    await callback(
+      new WritableStream({ write: bytes => (lastWrite = fileWriter.write(bytes).catch(throwFileAccessError)) }),
+    )
+    // A pipe with `preventClose` ignores a write that fails after its source has ended.
+    await lastWrite
   } finally {
     await fileWriter.close().catch(throwFileAccessError)
   }

@@ -73,3 +73,18 @@ test('cancels with React Native’s AbortSignal, which has no reason', async () 
 
   expect(await listDishNames(device)).toEqual([])
 })
+
+test('fails a restore when the last write of a file fails', async () => {
+  const photoDevice = await createTestDevice()
+  await addDish(photoDevice, { media: [await createMediaItem(photoDevice)] })
+  const { fileStorage } = device.services
+  const openWriter = fileStorage.openWriter.bind(fileStorage)
+  jest.spyOn(fileStorage, 'openWriter').mockImplementation(async path => ({
+    ...(await openWriter(path)),
+    write: () => new Promise((_, reject) => setImmediate(reject, new Error('ENOSPC'))),
+  }))
+
+  const step = await restoreBackupFile(device, await createBackupFile(photoDevice), 'replace')
+
+  expect(step).toEqual({ name: 'failed', cause: 'storageFull' })
+})
