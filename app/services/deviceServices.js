@@ -19,7 +19,7 @@
  * @property {() => string} generateId Returns a random UUID.
  * @property {string} appVersion
  * @property {import('react').ComponentType} Pager react-native-pager-view, limited to the props `style`, `testID`,
- *   `initialPage`, `scrollEnabled` and `onPageSelected`, and the ref methods `setPage` and `setPageWithoutAnimation`.
+ *   `scrollEnabled` and `onPageSelected`.
  * @property {import('./cloudServices').Cloud | null} cloud `null` in a build that has no Firebase settings.
  */
 

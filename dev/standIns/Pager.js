@@ -1,4 +1,4 @@
-import { Children, useEffect, useImperativeHandle, useRef } from 'react'
+import { Children, useEffect, useRef } from 'react'
 import { ScrollView, StyleSheet, View } from 'react-native'
 
 const MIN_SWIPE_PX = 40
@@ -22,13 +22,12 @@ function enableMouseSwipe(element) {
 }
 
 /** The `Pager` service as a scroll view that snaps to its pages. */
-export function Pager({ ref, children, style, testID, initialPage = 0, scrollEnabled = true, onPageSelected }) {
+export function Pager({ children, style, testID, scrollEnabled, onPageSelected }) {
   const scrollViewRef = useRef(null)
-  const pageIndexRef = useRef(initialPage)
+  const pageIndexRef = useRef(0)
 
-  const scrollToPage = (pageIndex, animated) => {
-    const pageWidth = scrollViewRef.current.getScrollableNode().clientWidth
-    scrollViewRef.current.scrollTo({ x: pageIndex * pageWidth, animated })
+  const restoreScrollOffset = ({ nativeEvent: { layout } }) => {
+    scrollViewRef.current?.scrollTo({ x: pageIndexRef.current * layout.width, animated: false })
   }
 
   const handleScroll = ({ nativeEvent: { contentOffset, layoutMeasurement } }) => {
@@ -37,17 +36,12 @@ export function Pager({ ref, children, style, testID, initialPage = 0, scrollEna
     const position = Math.round(contentOffset.x / layoutMeasurement.width)
     if (position === pageIndexRef.current) return
     pageIndexRef.current = position
-    onPageSelected?.({ nativeEvent: { position } })
+    onPageSelected({ nativeEvent: { position } })
   }
 
   useEffect(() => {
     if (scrollEnabled) return enableMouseSwipe(scrollViewRef.current.getScrollableNode())
   }, [scrollEnabled])
-
-  useImperativeHandle(ref, () => ({
-    setPage: pageIndex => scrollToPage(pageIndex, true),
-    setPageWithoutAnimation: pageIndex => scrollToPage(pageIndex, false),
-  }))
 
   return (
     <ScrollView
@@ -59,7 +53,7 @@ export function Pager({ ref, children, style, testID, initialPage = 0, scrollEna
       style={[styles.pager, style]}
       contentContainerStyle={styles.content}
       testID={testID}
-      onLayout={() => scrollViewRef.current && scrollToPage(pageIndexRef.current, false)}
+      onLayout={restoreScrollOffset}
       onScroll={handleScroll}
     >
       {Children.map(children, child => (

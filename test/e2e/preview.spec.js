@@ -65,6 +65,18 @@ test('shows the app at the size of a phone in a desktop window', async ({ page }
   expect(await page.locator('iframe').boundingBox()).toMatchObject({ width: 390, height: 844 })
 })
 
+test('saves a repeat of a dish in a desktop window', async ({ page }) => {
+  await page.setViewportSize({ width: 1280, height: 900 })
+  const frame = page.frameLocator('iframe')
+  await page.goto('/')
+  await frame.getByTestId('dish-row').first().click()
+
+  await frame.getByRole('button', { name: 'Cook again' }).click()
+  await frame.getByRole('button', { name: 'Save', exact: true }).click()
+
+  await expect(frame.getByText('Cooked 5 times').filter({ visible: true })).toBeVisible()
+})
+
 test('turns a page of the carousel on a mouse drag', async ({ page }) => {
   await page.goto('/')
   await page.getByTestId('dish-row').first().click()

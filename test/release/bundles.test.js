@@ -29,6 +29,10 @@ describe.each(['ios', 'android'])('the %s bundle', platform => {
     expect(findSources(/\/node_modules\/(react-native-web|react-dom|idb-keyval|better-sqlite3|jszip)\//)).toEqual([])
   })
 
+  test("holds one build of Firebase's core, with which Auth, Firestore and Functions all register", () => {
+    expect(findSources(/\/@firebase\/app\/dist\//)).toHaveLength(1)
+  })
+
   test('holds the React Native build of Firebase Auth, the only one that can store a session', () => {
     expect(findSources(/\/@firebase\/auth\/dist\/rn\//)).not.toEqual([])
   })
