@@ -1,5 +1,6 @@
 import { action, makeObservable, observable, runInAction } from 'mobx'
 
+import { DishHistoryRepository } from '../database/DishHistoryRepository'
 import { DraftRepository } from '../database/DraftRepository'
 import {
   createBlankDraft,
@@ -10,6 +11,7 @@ import {
 } from '../domain/draft'
 import { MAX_MEDIA_COUNT } from '../domain/limits'
 import { EditorSession } from './editor/EditorSession'
+import { loadSourceDish } from './editor/loadSourceDish'
 
 /** Opens editors, and recovers the drafts of editors that an earlier launch left open. */
 export class EditorStore {
@@ -18,7 +20,8 @@ export class EditorStore {
 
   constructor(dependencies) {
     this.draftRepository = new DraftRepository(dependencies)
-    this.sessionDependencies = { ...dependencies, draftRepository: this.draftRepository }
+    const historyRepository = new DishHistoryRepository(dependencies)
+    this.sessionDependencies = { ...dependencies, draftRepository: this.draftRepository, historyRepository }
     this.dishRepository = dependencies.dishRepository
     this.mediaLibrary = dependencies.mediaLibrary
     this.mediaPicker = dependencies.mediaPicker
@@ -69,10 +72,15 @@ export class EditorStore {
   async #loadDraft({ draftId, dishId, sourceDishId, cookedOn = this.dateStore.today }) {
     if (draftId) return this.recoveredDrafts.find(draft => draft.id === draftId)
     const options = { id: this.generateId(), cookedOn }
-    if (!dishId && !sourceDishId) return createBlankDraft(options)
-    const dish = await this.dishRepository.getDish(dishId ?? sourceDishId)
-    if (!dish) return null
-    return dishId ? createEditDraft(dish, options) : createDraftFromDish(dish, options)
+    if (dishId) {
+      const dish = await this.dishRepository.getDish(dishId)
+      return dish && createEditDraft(dish, options)
+    }
+    if (sourceDishId) {
+      const sourceDish = await loadSourceDish(this.sessionDependencies, sourceDishId)
+      return sourceDish && createDraftFromDish(sourceDish, options)
+    }
+    return createBlankDraft(options)
   }
 
   /** Resolves to `drafts`, with the result of a picker behind which Android killed the app added to the latest one. */

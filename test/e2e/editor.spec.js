@@ -33,6 +33,16 @@ async function saveDish(page) {
   await expect(getButton(page, 'Cook again')).toBeVisible()
 }
 
+/** Saves a dish with notes, a tag and a link, and presses Cook again on it. */
+async function openRepeatedDish(page) {
+  await openNewDish(page, 'Curry')
+  await getInput(page, 'Notes').fill('Less salt')
+  await getInput(page, 'Add a tag').fill('Weeknight')
+  await getInput(page, 'Add a link').fill('https://example.com/curry')
+  await saveDish(page)
+  await getButton(page, 'Cook again').click()
+}
+
 /** Decodes the photo on Dish detail. `whiteCorner` is the top corner that the fixture painted white. */
 function inspectStoredPhoto(page) {
   return page
@@ -111,13 +121,8 @@ test('stores an 800×600 PNG as a JPEG of the same size', async ({ page }) => {
 })
 
 test('logs a dish again with its tags, links and copied notes', async ({ page }) => {
-  await openNewDish(page, 'Curry')
-  await getInput(page, 'Notes').fill('Less salt')
-  await getInput(page, 'Add a tag').fill('Weeknight')
-  await getInput(page, 'Add a link').fill('https://example.com/curry')
-  await saveDish(page)
+  await openRepeatedDish(page)
 
-  await getButton(page, 'Cook again').click()
   await expect(getButton(page, 'Remove tag Weeknight')).toBeVisible()
   await expect(getButton(page, 'Remove link example.com/curry')).toBeVisible()
   await getButton(page, 'Copy to notes').click()
@@ -190,12 +195,7 @@ test('scrolls an error into view on Save', async ({ page }) => {
 })
 
 test('has no accessibility violations in a filled editor', async ({ page }) => {
-  await openNewDish(page, 'Curry')
-  await getInput(page, 'Notes').fill('Less salt')
-  await getInput(page, 'Add a tag').fill('Weeknight')
-  await getInput(page, 'Add a link').fill('https://example.com/curry')
-  await saveDish(page)
-  await getButton(page, 'Cook again').click()
+  await openRepeatedDish(page)
   await addMedia(page, [await createJpegFile(page)])
   await getInput(page, 'Dish name').fill('Cur')
   await getInput(page, 'Add a link').fill('curry')

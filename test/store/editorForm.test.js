@@ -161,6 +161,29 @@ describe('repeating a dish', () => {
     expect(await listDishNames(device)).toEqual(['Chicken curry', 'Chicken curry'])
   })
 
+  describe('of an entry without notes', () => {
+    async function addEntries(device) {
+      await addDish(device, { ...SOURCE_FIELDS, cookedOn: '2026-11-01' })
+      return addDish(device, { ...SOURCE_FIELDS, cookedOn: '2026-12-01', notes: '' })
+    }
+
+    test('shows the notes of an earlier entry when it starts from Dish detail', async () => {
+      const device = await createTestDevice()
+
+      const { form } = await device.editorStore.openSession({ sourceDishId: (await addEntries(device)).id })
+
+      expect(form.sourceDish).toMatchObject({ cookedOn: '2026-11-01', notes: 'Less salt' })
+    })
+
+    test('shows the notes of an earlier entry when it starts from a name suggestion', async () => {
+      const { device, session } = await openNewDish()
+
+      await session.applySuggestion((await addEntries(device)).id)
+
+      expect(session.form.sourceDish).toMatchObject({ cookedOn: '2026-11-01', notes: 'Less salt' })
+    })
+  })
+
   test('keeps what was entered when a name suggestion is applied', async () => {
     const { device, session } = await openNewDish()
     const source = await addDish(device, SOURCE_FIELDS)

@@ -8,12 +8,13 @@ import { RADIUS, SPACING } from '../../style/tokens'
 import { AppText } from '../core/AppText'
 import { Button } from '../core/Button'
 import { Field } from '../core/Field'
+import { NotesText } from '../dish/NotesText'
 import { FormTextBox } from './FormTextBox'
 import { useErrorMessage } from './useErrorMessage'
 
-const COLLAPSED_LINE_COUNT = 6
+const COLLAPSED_LINE_COUNT = 15
 // Text of this length takes more than `COLLAPSED_LINE_COUNT` lines on any phone.
-const COLLAPSIBLE_TEXT_LENGTH = 360
+const COLLAPSIBLE_TEXT_LENGTH = 900
 
 const SourceNotes = observer(function SourceNotes({ form }) {
   const styles = useStyles()
@@ -29,9 +30,7 @@ const SourceNotes = observer(function SourceNotes({ form }) {
         {t('editor.notes.previous', { date: formatDate(cookedOn, 'medium') })}
       </AppText>
       {/* Android ignores numberOfLines on selectable text. */}
-      <AppText selectable={!isCollapsed} numberOfLines={isCollapsed ? COLLAPSED_LINE_COUNT : undefined}>
-        {notes}
-      </AppText>
+      {isCollapsed ? <AppText numberOfLines={COLLAPSED_LINE_COUNT}>{notes}</AppText> : <NotesText notes={notes} />}
       <View style={styles.actions}>
         <Button
           isCompact

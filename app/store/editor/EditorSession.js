@@ -4,6 +4,7 @@ import { buildDishInput, hasUnsavedChanges } from '../../domain/draft'
 import { DishForm } from './DishForm'
 import { DraftAutosave } from './DraftAutosave'
 import { DraftMediaList } from './DraftMediaList'
+import { loadSourceDish } from './loadSourceDish'
 import { NameSuggestions } from './NameSuggestions'
 
 /** One open editor, from its initial draft until it is saved or discarded. */
@@ -16,6 +17,7 @@ export class EditorSession {
   constructor(dependencies, initialDraft) {
     this.dishRepository = dependencies.dishRepository
     this.draftRepository = dependencies.draftRepository
+    this.historyRepository = dependencies.historyRepository
     this.toastStore = dependencies.toastStore
     this.initialDraft = initialDraft
     this.dishId = initialDraft.dishId
@@ -84,7 +86,8 @@ export class EditorSession {
 
   /** Makes this entry a repeat of a suggested dish, and keeps what was already entered. */
   async applySuggestion(dishId) {
-    const dish = await this.dishRepository.getDish(dishId)
+    const { dishRepository, historyRepository } = this
+    const dish = await loadSourceDish({ dishRepository, historyRepository }, dishId)
     if (dish) this.form.applySourceDish(dish)
     await this.nameSuggestions.clearDishes()
   }

@@ -1,7 +1,5 @@
 import { makeObservable, observable, runInAction } from 'mobx'
 
-import { DishHistoryRepository } from '../../database/DishHistoryRepository'
-
 const MAX_SUGGESTION_COUNT = 5
 
 /** The earlier dishes that match the name being typed. */
@@ -10,8 +8,8 @@ export class NameSuggestions {
   dishes = []
   #requestCount = 0
 
-  constructor({ database }) {
-    this.historyRepository = new DishHistoryRepository({ database })
+  constructor({ historyRepository }) {
+    this.historyRepository = historyRepository
     makeObservable(this, { dishes: observable.struct })
   }
 
