@@ -3,7 +3,7 @@ import { NavigationContext, useIsFocused } from '@react-navigation/native'
 import { useContext, useEffect, useEffectEvent } from 'react'
 import { BackHandler, Keyboard, Platform, Pressable, StyleSheet, View } from 'react-native'
 import { Portal } from 'react-native-paper'
-import Animated, { FadeIn, FadeOut } from 'react-native-reanimated'
+import Animated, { FadeIn } from 'react-native-reanimated'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import { useKeyboardHeight } from '../../hooks/useKeyboardHeight'
@@ -14,7 +14,6 @@ import { useSheetRegistration } from './SheetHost'
 
 const SLIDE_ANIMATION = { duration: 220 }
 const FADE_IN = FadeIn.duration(150)
-const FADE_OUT = FadeOut.duration(120)
 
 // The library's own handle and background announce themselves in English.
 function SheetHandle() {
@@ -50,13 +49,12 @@ function OpenSheet({ title, message, initialFocusRef, onClose, children }) {
 
   return (
     <Portal>
-      <Animated.View
+      <View
         role='dialog'
         aria-modal={!isCovered}
         aria-hidden={isCovered}
         aria-label={title}
         onAccessibilityEscape={onClose}
-        exiting={FADE_OUT}
         style={StyleSheet.absoluteFill}
       >
         <Animated.View entering={FADE_IN} style={StyleSheet.absoluteFill}>
@@ -86,7 +84,7 @@ function OpenSheet({ title, message, initialFocusRef, onClose, children }) {
             </View>
           </BottomSheetScrollView>
         </BottomSheet>
-      </Animated.View>
+      </View>
     </Portal>
   )
 }
