@@ -30,6 +30,15 @@ test('a compressing video shows its progress', async () => {
   expect(await screen.findByRole('progressbar', { name: 'Preparing Video 1' })).toHaveAccessibilityValue({ now: 50 })
 })
 
+test('a compressing photo is announced as progress', async () => {
+  const device = await renderNewDishEditor()
+  jest.spyOn(device.services.mediaProcessor, 'compressPhoto').mockReturnValue(new Promise(() => {}))
+
+  await pickFromLibrary(device, [{}])
+
+  expect(await screen.findByRole('progressbar', { name: 'Preparing Photo 1' })).toBeOnTheScreen()
+})
+
 test('each refused video is named with its limit', async () => {
   const device = await renderNewDishEditor()
 

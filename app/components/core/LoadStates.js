@@ -1,14 +1,13 @@
-import { ActivityIndicator, StyleSheet } from 'react-native'
+import { StyleSheet } from 'react-native'
 
 import { useTranslator } from '../../context/AppContext'
-import { useTheme } from '../../hooks/useTheme'
 import { SPACING } from '../../style/tokens'
 import { EmptyState } from './EmptyState'
+import { Spinner } from './Spinner'
 
 export function LoadingState() {
-  const { colors } = useTheme()
   const { t } = useTranslator()
-  return <ActivityIndicator aria-label={t('common.loading')} color={colors.accent} style={styles.indicator} />
+  return <Spinner label={t('common.loading')} style={styles.spinner} />
 }
 
 export function LoadFailedState({ onRetry }) {
@@ -24,5 +23,5 @@ export function LoadFailedState({ onRetry }) {
 }
 
 const styles = StyleSheet.create({
-  indicator: { flex: 1, padding: SPACING.xxl },
+  spinner: { flex: 1, justifyContent: 'center', padding: SPACING.xxl },
 })

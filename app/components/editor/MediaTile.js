@@ -7,6 +7,7 @@ import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../style/tokens'
 import { AppText } from '../core/AppText'
 import { Icon } from '../core/Icon'
 import { ProgressBar } from '../core/ProgressBar'
+import { Spinner } from '../core/Spinner'
 import { Touchable } from '../core/Touchable'
 import { Thumbnail } from '../dish/Thumbnail'
 
@@ -35,7 +36,6 @@ function Badge({ icon, text }) {
 
 const ImportProgress = observer(function ImportProgress({ mediaList, item, label }) {
   const styles = useStyles()
-  const { colors } = useTheme()
   return (
     <View style={[styles.content, styles.progress]}>
       {item.kind === 'video' ? (
@@ -44,7 +44,7 @@ const ImportProgress = observer(function ImportProgress({ mediaList, item, label
           <ProgressBar label={label} fraction={mediaList.progressById.get(item.id) ?? 0} />
         </>
       ) : (
-        <ActivityIndicator aria-label={label} color={colors.accent} />
+        <Spinner label={label} />
       )}
     </View>
   )

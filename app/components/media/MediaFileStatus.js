@@ -1,12 +1,13 @@
-import { ActivityIndicator, StyleSheet, View } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 import Animated, { FadeIn } from 'react-native-reanimated'
 
 import { useTranslator } from '../../context/AppContext'
-import { createStylesHook, useTheme } from '../../hooks/useTheme'
+import { createStylesHook } from '../../hooks/useTheme'
 import { RADIUS, SPACING } from '../../style/tokens'
 import { AppText } from '../core/AppText'
 import { Button } from '../core/Button'
 import { Icon } from '../core/Icon'
+import { Spinner } from '../core/Spinner'
 
 // A local file loads within the delay, so the indicator shows only for a download.
 const DELAYED_FADE_IN = FadeIn.delay(300)
@@ -14,11 +15,10 @@ const STATUS_ICONS = { missing: 'image-off-outline', failed: 'cloud-off-outline'
 
 function LoadingIndicator() {
   const styles = useStyles()
-  const { colors } = useTheme()
   const { t } = useTranslator()
   return (
     <Animated.View entering={DELAYED_FADE_IN} style={styles.indicator}>
-      <ActivityIndicator aria-label={t('common.loading')} color={colors.onScrim} />
+      <Spinner label={t('common.loading')} color='onScrim' />
     </Animated.View>
   )
 }
