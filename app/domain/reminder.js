@@ -21,9 +21,10 @@ export function parseReminderTime(time) {
   return { hour, minute }
 }
 
-/** Returns HH:mm. */
+/** Returns HH:mm. A `minute` outside 0 to 59 carries into the hour, which wraps at midnight. */
 export function toReminderTime(hour, minute) {
-  return [hour, minute].map(part => String(part).padStart(2, '0')).join(':')
+  const date = new Date(Date.UTC(2000, 0, 1, hour, minute))
+  return [date.getUTCHours(), date.getUTCMinutes()].map(part => String(part).padStart(2, '0')).join(':')
 }
 
 function listEnabledSlots(reminders) {

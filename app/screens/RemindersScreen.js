@@ -7,6 +7,7 @@ import { EmptyState } from '../components/core/EmptyState'
 import { LoadFailedState, LoadingState } from '../components/core/LoadStates'
 import { FooterBar, Screen } from '../components/core/Screen'
 import { ScrollContent } from '../components/core/ScrollContent'
+import { ExactAlarmNote } from '../components/reminders/ExactAlarmNote'
 import { ReminderList } from '../components/reminders/ReminderList'
 import { ReminderSheet } from '../components/reminders/ReminderSheet'
 import { ReminderWarning } from '../components/reminders/ReminderWarning'
@@ -35,6 +36,7 @@ const RemindersContent = observer(function RemindersContent({ onAdd, onEdit }) {
       <ScrollContent paddingBottom={SPACING.lg}>
         <ReminderWarning />
         <ReminderList reminders={remindersQuery.value} onEdit={onEdit} />
+        <ExactAlarmNote />
       </ScrollContent>
       <FooterBar>
         <Button {...addAction} />

@@ -52,6 +52,10 @@ export class ReminderStore {
     return this.slotCount > MAX_SLOT_COUNT ? 'tooManySlots' : null
   }
 
+  get mayNeedExactAlarms() {
+    return Boolean(this.notifier.openExactAlarmSettings) && this.permission === 'granted' && this.slotCount > 0
+  }
+
   start() {
     this.disposers = [
       this.database.subscribe(change => this.#applyChange(change)),
@@ -91,6 +95,12 @@ export class ReminderStore {
     } catch {
       this.setState({ hasSchedulingFailed: true })
     }
+  }
+
+  /** The setting applies only to notifications scheduled later, so the return to the foreground must replace them. */
+  openExactAlarmSettings() {
+    this.#scheduleKey = null
+    return this.notifier.openExactAlarmSettings()
   }
 
   /** Never rejects: a failure sets `hasSchedulingFailed`, and the next call starts over. */

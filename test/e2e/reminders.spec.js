@@ -32,3 +32,13 @@ test('the empty state, sheet, list and permission banner pass axe-core', async (
   await expect(page.getByRole('dialog')).toBeHidden()
   await expectNoAxeViolations(page)
 })
+
+test('the time picker passes axe-core', async ({ page }) => {
+  await openReminders(page, '/?journal=empty')
+  await page.getByRole('button', { name: 'Add a reminder' }).click()
+  await page.getByRole('button', { name: /^Time/ }).click()
+
+  await page.getByRole('radio', { name: 'AM' }).click()
+
+  await expectNoAxeViolations(page)
+})

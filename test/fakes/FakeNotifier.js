@@ -6,6 +6,7 @@ import { FakeEventSource } from './FakeEventSource'
 export class FakeNotifier {
   /** @type {{ method: string, argument: unknown }[]} */
   calls = []
+  openExactAlarmSettings = null
   #requestsById = new Map()
   #taps = new FakeEventSource()
   #hasLaunchTap = false

@@ -15,12 +15,11 @@ async function openReminders(options) {
   return device
 }
 
-/** Opens the time picker, types over the two values that it shows, and confirms. */
-async function replaceTime(shownTime, newTime) {
+/** Opens the time picker, selects each of `optionNames`, presses each of `stepNames`, and confirms. */
+async function chooseTime(optionNames, stepNames = []) {
   await pressControl(/^(Time|時刻)/)
-  await pressControl('toggle keyboard')
-  const inputs = shownTime.split(':').map(value => screen.getByDisplayValue(value))
-  for (const [index, value] of newTime.split(':').entries()) await fireEventAsync.changeText(inputs[index], value)
+  for (const name of optionNames) await pressControl(name, 'radio')
+  for (const name of stepNames) await pressControl(name)
   await pressControl(/^(OK|決定)$/)
 }
 
@@ -38,7 +37,7 @@ test('acceptance: reminder appears in two minutes, and a tap opens a new dish', 
 
   // The clock shows 19:24 on a Friday.
   await pressControl('Add a reminder')
-  await replaceTime('07:30', '7:26')
+  await chooseTime(['25 minutes'], ['1 minute later'])
   await toggleWeekdays('Sunday', 'Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Saturday')
   await pressControl('Save')
 
@@ -93,6 +92,28 @@ describe('the banner', () => {
   })
 })
 
+describe('the note on exact alarms', () => {
+  test('opens their setting, and reminders are scheduled again on return', async () => {
+    const notifier = Object.assign(new FakeNotifier(), { openExactAlarmSettings: jest.fn(async () => {}) })
+    const device = await openReminders({ notifier, seed: addReminder })
+    const scheduleCallCount = notifier.countCalls('schedule')
+
+    await pressControl('Open settings')
+    await act(() => device.services.appLifecycle.emit('foreground'))
+
+    expect(notifier.openExactAlarmSettings).toHaveBeenCalledTimes(1)
+    expect(notifier.countCalls('schedule')).toBe(scheduleCallCount + 2)
+  })
+
+  test('is absent on a phone without that setting', async () => {
+    await openReminders({ seed: addReminder })
+
+    await screen.findByRole('switch')
+
+    expect(screen.queryByText(/Alarms & reminders/)).toBeNull()
+  })
+})
+
 describe('a reminder', () => {
   test('can be switched off', async () => {
     const device = await openReminders({ seed: addReminder })
@@ -113,28 +134,33 @@ describe('a reminder', () => {
   })
 
   test.each([
-    ['21:05', '21:05'],
-    ['24:00', '0:00'],
-  ])('takes the 24-hour time %s in Japanese', async (typedTime, expectedTime) => {
-    await openReminders({ language: 'ja', seed: addReminder })
+    [['AM', '12 o’clock'], 0],
+    [['12 o’clock', 'AM'], 0],
+    [['AM', '12 o’clock', 'PM'], 12],
+    [['AM'], 7],
+    [['11 o’clock'], 23],
+  ])('at 7 PM takes the options %j as hour %i', async (optionNames, hour) => {
+    const device = await openReminders({ seed: addReminder })
+    await pressControl(/^Edit reminder/)
 
+    await chooseTime(optionNames)
+    await pressControl('Save')
+
+    await expectScheduledRequests(device, [{ hour }, { hour }])
+  })
+
+  test.each([
+    ['21:05', ['21時', '05分'], []],
+    ['23:59', ['0時'], ['1分早める']],
+    ['0:00', ['0時'], ['1分早める', '1分遅らせる']],
+  ])('takes the 24-hour time %s in Japanese', async (expectedTime, optionNames, stepNames) => {
+    await openReminders({ language: 'ja', seed: addReminder })
     await pressControl(/^リマインダーを編集/)
-    await replaceTime('19:00', typedTime)
+
+    await chooseTime(optionNames, stepNames)
     await pressControl('保存')
 
     expect(await screen.findByRole('switch', { name: `${expectedTime}, 月曜日, 水曜日` })).toBeChecked()
-  })
-
-  test('takes a typed 12 followed by PM as noon', async () => {
-    const device = await openReminders({
-      seed: seedDevice => addReminder(seedDevice, { time: '08:30', weekdays: [1] }),
-    })
-    for (const name of [/^Edit reminder/, /^Time/, 'toggle keyboard']) await pressControl(name)
-
-    await fireEventAsync.changeText(screen.getByDisplayValue('08'), '12')
-    for (const name of ['PM', 'OK', 'Save']) await pressControl(name)
-
-    await expectScheduledRequests(device, [{ hour: 12, minute: 30 }])
   })
 
   test('needs a weekday', async () => {
