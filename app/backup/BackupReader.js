@@ -1,6 +1,7 @@
 import { ByteProgress } from './ByteProgress'
+import { DataParser } from './DataParser'
 import { BackupFormatError, FileAccessError } from './errors'
-import { DATA_ENTRY_NAME, MANIFEST_ENTRY_NAME, MEDIA_ENTRY_PREFIX, parseData, parseManifest } from './format'
+import { DATA_ENTRY_NAME, MANIFEST_ENTRY_NAME, MEDIA_ENTRY_PREFIX, parseManifest } from './format'
 import { assertWithinLimit, MAX_ENTRY_COUNT, MAX_JSON_BYTES, MAX_MEDIA_ENTRY_BYTES, MAX_TOTAL_BYTES } from './limits'
 import { createZipReader, readFromFile, Uint8ArrayWriter, writeToFile } from './zipFiles'
 
@@ -66,12 +67,19 @@ function findRootPrefix(entryNames) {
   return manifestName.slice(0, -MANIFEST_ENTRY_NAME.length)
 }
 
-function readJsonEntry(jsonEntries, name, options) {
+function getJsonEntry(jsonEntries, name) {
   const entry = jsonEntries.get(name)
   if (!entry) throw new BackupFormatError('damaged', `The archive has no ${name}`)
   // zip.js fails as soon as an entry inflates past its declared size.
   assertWithinLimit(`size of ${name}`, entry.uncompressedSize, MAX_JSON_BYTES)
-  return entry.getData(new Uint8ArrayWriter(), options)
+  return entry
+}
+
+async function readData(entry, exportedAt, onProgress) {
+  const dataParser = new DataParser()
+  const onprogress = (processedBytes, inputBytes) => onProgress(processedBytes / inputBytes)
+  await entry.getData(new WritableStream({ write: bytes => dataParser.writeBytes(bytes) }), { onprogress })
+  return dataParser.finishParsing(exportedAt)
 }
 
 /** Matches by id, whatever the extension. An entry's name is never used as a path. */
@@ -92,16 +100,16 @@ export class BackupReader {
     return this.#readArchive(uri, signal, async zipReader => {
       const { jsonEntries, files } = await listEntries(zipReader)
       const rootPrefix = findRootPrefix([...jsonEntries.keys()])
-      const { exportedAt } = parseManifest(await readJsonEntry(jsonEntries, rootPrefix + MANIFEST_ENTRY_NAME))
+      const manifestEntry = getJsonEntry(jsonEntries, rootPrefix + MANIFEST_ENTRY_NAME)
+      const { exportedAt } = parseManifest(await manifestEntry.getData(new Uint8ArrayWriter()))
       const fileBytes = files.reduce((sum, file) => sum + file.size, 0)
       for (const { name, size } of files) assertWithinLimit(`size of ${name}`, size, MAX_MEDIA_ENTRY_BYTES)
       assertWithinLimit('inflated size', fileBytes, MAX_TOTAL_BYTES)
 
-      const onprogress = (processedBytes, inputBytes) => onProgress(processedBytes / inputBytes)
-      const bytes = await readJsonEntry(jsonEntries, rootPrefix + DATA_ENTRY_NAME, { onprogress })
-      const { records, language } = parseData(bytes, exportedAt)
+      const dataEntry = getJsonEntry(jsonEntries, rootPrefix + DATA_ENTRY_NAME)
+      const { records, language } = await readData(dataEntry, exportedAt, onProgress)
       const mediaEntries = matchMediaEntries(records.media, files, rootPrefix)
-      return { uri, exportedAt, language, records, mediaEntries, dataBytes: bytes.length, fileBytes }
+      return { uri, exportedAt, language, records, mediaEntries, dataBytes: dataEntry.uncompressedSize, fileBytes }
     })
   }
 

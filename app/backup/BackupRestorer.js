@@ -14,9 +14,10 @@ function getStagingPath(media) {
 }
 
 export class BackupRestorer {
-  constructor({ backupReader, backupRepository, mediaLibrary, fileStorage }) {
+  constructor({ backupReader, backupRepository, database, mediaLibrary, fileStorage }) {
     this.backupReader = backupReader
     this.backupRepository = backupRepository
+    this.database = database
     this.mediaLibrary = mediaLibrary
     this.fileStorage = fileStorage
   }
@@ -28,21 +29,39 @@ export class BackupRestorer {
    * @param {import('./restorePlan').RestoreMode} mode
    * @returns {Promise<import('./restorePlan').RestoreSummary>}
    */
-  async restoreBackup(backup, mode, { onProgress, onCommit, signal }) {
+  async restoreBackup(backup, mode, options) {
+    const deletedMediaIds = new Set()
+    const unsubscribe = this.database.subscribe(change =>
+      change.deletedMedia.forEach(({ id }) => deletedMediaIds.add(id)),
+    )
+    this.mediaLibrary.protectFiles(backup.records.media.map(media => media.id))
+    try {
+      return await this.#extractAndCommit(backup, mode, { ...options, deletedMediaIds })
+    } finally {
+      unsubscribe()
+    }
+  }
+
+  async #extractAndCommit(backup, mode, { onProgress, onCommit, signal, deletedMediaIds }) {
     const { records } = backup
     const { availableMediaIds, mediaToExtract } = await this.#compareFiles(backup)
     const mediaBytes = mediaToExtract.reduce((sum, media) => sum + backup.mediaEntries.get(media.id).size, 0)
     await assertFreeSpace(this.fileStorage, mediaBytes + backup.dataBytes * DATABASE_BYTES_PER_JSON_BYTE)
 
     const extractedMediaIds = new Set(mediaToExtract.map(media => media.id))
-    this.mediaLibrary.protectFiles(availableMediaIds)
+    const createPlan = journal => {
+      // A pull or an edit during the extraction deletes files. A retry extracts them.
+      const lostMediaId = [...deletedMediaIds].find(id => availableMediaIds.has(id))
+      if (lostMediaId) throw new Error(`The file of media ${lostMediaId} was deleted during the restore`)
+      return planRestore({ ...journal, mode, records, availableMediaIds, extractedMediaIds })
+    }
     try {
       await this.#extractMedia(backup, mediaToExtract, { onProgress, signal })
       if (signal.aborted) throw new Error('The restore was aborted before its commit')
       onCommit()
       return await this.backupRepository.commitRestore(
         records.dishes.map(dish => dish.id),
-        journal => planRestore({ ...journal, mode, records, availableMediaIds, extractedMediaIds }),
+        createPlan,
       )
     } finally {
       // A failed clean-up must not change the outcome. The next launch repeats it.

@@ -1,16 +1,21 @@
 import { lightFormat } from 'date-fns/lightFormat'
 
 import { getMediaFileName, getMediaPath } from '../domain/mediaPaths'
+import { BackupSerializer } from './BackupSerializer'
 import { ByteProgress } from './ByteProgress'
-import { DATA_ENTRY_NAME, MANIFEST_ENTRY_NAME, MEDIA_ENTRY_PREFIX, serializeBackup } from './format'
+import { DATA_ENTRY_NAME, MANIFEST_ENTRY_NAME, MEDIA_ENTRY_PREFIX } from './format'
 import { assertFreeSpace, assertWithinLimit, MAX_ENTRY_COUNT, MAX_JSON_BYTES } from './limits'
-import { createZipWriter, readFromFile, Uint8ArrayReader, writeToFile } from './zipFiles'
+import { createZipWriter, readFromFile, writeToFile } from './zipFiles'
 
 export const ARCHIVE_DIRECTORY = 'backups'
 
 /**
  * @typedef {{ path: string, size: number, exportedAt: number, dishIds: string[], missingFileCount: number }} Archive
  */
+
+function addEntry(zipWriter, entryName, source, progress) {
+  return zipWriter.add(entryName, source, { onprogress: progress.trackEntry(source.size) })
+}
 
 export class BackupWriter {
   constructor({ backupRepository, fileStorage, clock, appVersion }) {
@@ -26,56 +31,76 @@ export class BackupWriter {
    */
   async writeArchive({ language, onProgress, signal }) {
     const exportedAt = this.clock.now()
-    const rows = await this.backupRepository.listLiveRows()
-    const { manifestBytes, dataBytes } = serializeBackup(rows, { exportedAt, appVersion: this.appVersion, language })
-    const mediaFiles = await this.#findMediaFiles(rows.media)
-    const totalBytes = mediaFiles.reduce((sum, file) => sum + file.size, manifestBytes.length + dataBytes.length)
+    const { serializer, dishIds, mediaItems } = await this.#readJournal()
+    const manifestSource = serializer.createManifestSource({ exportedAt, appVersion: this.appVersion })
+    const dataSource = serializer.createDataSource({ language })
+    const mediaFiles = await this.#findMediaFiles(mediaItems)
+    const totalBytes = mediaFiles.reduce((sum, file) => sum + file.size, manifestSource.size + dataSource.size)
     // A restore would refuse an archive over these limits.
-    assertWithinLimit(`size of ${DATA_ENTRY_NAME}`, dataBytes.length, MAX_JSON_BYTES)
+    assertWithinLimit(`size of ${DATA_ENTRY_NAME}`, dataSource.size, MAX_JSON_BYTES)
     assertWithinLimit('entry count', mediaFiles.length + 2, MAX_ENTRY_COUNT)
     await assertFreeSpace(this.fileStorage, totalBytes)
 
     const path = `${ARCHIVE_DIRECTORY}/okawari-${lightFormat(exportedAt, 'yyyy-MM-dd-HHmmss')}.zip`
     const progress = new ByteProgress(totalBytes, onProgress)
+    let writtenFileCount = 0
     try {
       await writeToFile(this.fileStorage, path, async writable => {
         const zipWriter = createZipWriter(writable, { lastModDate: new Date(exportedAt), signal })
-        await this.#addJson(zipWriter, MANIFEST_ENTRY_NAME, manifestBytes, progress)
-        await this.#addJson(zipWriter, DATA_ENTRY_NAME, dataBytes, progress)
-        for (const file of mediaFiles) await this.#addMediaFile(zipWriter, file, progress)
+        await addEntry(zipWriter, MANIFEST_ENTRY_NAME, manifestSource, progress)
+        await addEntry(zipWriter, DATA_ENTRY_NAME, dataSource, progress)
+        for (const { media } of mediaFiles) {
+          if (await this.#addMediaFile(zipWriter, media, progress)) writtenFileCount += 1
+        }
         await zipWriter.close()
       })
       return {
         path,
         size: await this.fileStorage.getFileSize(path),
         exportedAt,
-        dishIds: rows.dishes.map(dish => dish.id),
-        missingFileCount: rows.media.length - mediaFiles.length,
+        dishIds,
+        missingFileCount: mediaItems.length - writtenFileCount,
       }
     } catch (error) {
-      await this.fileStorage.deleteFile(path)
+      // A failed deletion must not hide `error`. The next launch repeats it.
+      await Promise.allSettled([this.fileStorage.deleteFile(path)])
       throw error
     }
   }
 
-  async #findMediaFiles(mediaRows) {
+  async #readJournal() {
+    const serializer = new BackupSerializer()
+    const dishIds = []
+    const mediaItems = []
+    await this.backupRepository.readLiveRows((entity, rows) => {
+      serializer.addRows(entity, rows)
+      if (entity === 'dishes') dishIds.push(...rows.map(dish => dish.id))
+      if (entity === 'media') mediaItems.push(...rows.map(({ id, kind }) => ({ id, kind })))
+    })
+    return { serializer, dishIds, mediaItems }
+  }
+
+  async #findMediaFiles(mediaItems) {
     const files = []
-    for (const media of mediaRows) {
+    for (const media of mediaItems) {
       const size = await this.fileStorage.getFileSize(getMediaPath(media, 'full'))
       if (size !== null) files.push({ media, size })
     }
     return files
   }
 
-  #addJson(zipWriter, entryName, bytes, progress) {
-    const options = { onprogress: progress.trackEntry(bytes.length) }
-    return zipWriter.add(entryName, new Uint8ArrayReader(bytes), options)
-  }
-
-  #addMediaFile(zipWriter, { media, size }, progress) {
-    const options = { onprogress: progress.trackEntry(size) }
-    return readFromFile(this.fileStorage, this.fileStorage.getUri(getMediaPath(media, 'full')), source =>
-      zipWriter.add(`${MEDIA_ENTRY_PREFIX}${getMediaFileName(media)}`, source, options),
-    )
+  /** Resolves to `false` if an edit or a pull has deleted the file since `#findMediaFiles`. */
+  async #addMediaFile(zipWriter, media, progress) {
+    const path = getMediaPath(media, 'full')
+    let isOpened = false
+    try {
+      await readFromFile(this.fileStorage, this.fileStorage.getUri(path), source => {
+        isOpened = true
+        return addEntry(zipWriter, `${MEDIA_ENTRY_PREFIX}${getMediaFileName(media)}`, source, progress)
+      })
+    } catch (error) {
+      if (isOpened || (await this.fileStorage.getFileSize(path)) !== null) throw error
+    }
+    return isOpened
   }
 }

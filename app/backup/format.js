@@ -5,7 +5,7 @@ import { normalizeTagName } from '../domain/tag'
 import { LANGUAGES } from '../i18n/createTranslator'
 import { BackupFormatError } from './errors'
 
-const BACKUP_FORMAT = 1
+export const BACKUP_FORMAT = 1
 export const MANIFEST_ENTRY_NAME = 'manifest.json'
 export const DATA_ENTRY_NAME = 'data.json'
 export const MEDIA_ENTRY_PREFIX = 'media/'
@@ -43,7 +43,18 @@ const FIELD_OVERRIDES = {
   reminders: { updatedAt: datetime.optional() },
 }
 
-function createInvalidRecordError(path, reason) {
+const BACKUP_RECORD_SCHEMAS = Object.fromEntries(
+  ENTITIES.map(entity => [
+    entity,
+    RECORD_SCHEMAS[entity].extend({ ...FIELD_OVERRIDES[entity], deletedAt: deletedAtSchema }),
+  ]),
+)
+
+export function createInvalidJsonError(entryName, cause) {
+  return new BackupFormatError('invalidJson', `${entryName} is not UTF-8 JSON`, { location: entryName, cause })
+}
+
+export function createInvalidRecordError(path, reason) {
   const location = z.core.toDotPath(path) || DATA_ENTRY_NAME
   return new BackupFormatError('invalidRecord', `Invalid ${location}: ${reason}`, { location })
 }
@@ -54,48 +65,45 @@ function parseValue(schema, value, path = []) {
   return data
 }
 
-function parseLiveRecords(entity, values) {
-  const schema = RECORD_SCHEMAS[entity].omit({ deletedAt: true }).extend(FIELD_OVERRIDES[entity])
-  const recordsById = new Map()
-  values.forEach((value, index) => {
-    const deletedAt = parseValue(deletedAtSchema, value?.deletedAt, [entity, index, 'deletedAt'])
-    if (deletedAt !== null) return
-    const record = parseValue(schema, value, [entity, index])
-    const id = entity === 'dishTags' ? getDishTagId(record.dishId, record.tagId) : record.id
-    if (recordsById.has(id)) throw createInvalidRecordError([entity, index, 'id'], `duplicate id ${id}`)
-    recordsById.set(id, { ...record, id, deletedAt })
-  })
-  return [...recordsById.values()]
+/** Returns the record at `index` of an entity's array in data.json, or `null` if it is a deleted one. */
+export function parseLiveRecord(entity, value, index) {
+  if (parseValue(deletedAtSchema, value?.deletedAt, [entity, index, 'deletedAt']) !== null) return null
+  const record = parseValue(BACKUP_RECORD_SCHEMAS[entity], value, [entity, index])
+  return entity === 'dishTags' ? { ...record, id: getDishTagId(record.dishId, record.tagId) } : record
+}
+
+function setDefaultUpdatedAt(record, updatedAt) {
+  return record.updatedAt === undefined ? { ...record, updatedAt } : record
 }
 
 /** Drops the children of dishes and tags that are not in `records`, and gives every record an `updatedAt`. */
-function linkRecords(records, exportedAt) {
+export function linkRecords(records, exportedAt) {
   const dishesById = new Map(records.dishes.map(dish => [dish.id, dish]))
   const tagIds = new Set(records.tags.map(tag => tag.id))
   const linkedRecords = {
     ...records,
     dishTags: records.dishTags.filter(dishTag => tagIds.has(dishTag.tagId)),
-    reminders: records.reminders.map(reminder => ({ updatedAt: exportedAt, ...reminder })),
+    reminders: records.reminders.map(reminder => setDefaultUpdatedAt(reminder, exportedAt)),
   }
   for (const entity of DISH_CHILD_ENTITIES) {
     linkedRecords[entity] = linkedRecords[entity]
       .filter(child => dishesById.has(child.dishId))
-      .map(child => ({ updatedAt: dishesById.get(child.dishId).updatedAt, ...child }))
+      .map(child => setDefaultUpdatedAt(child, dishesById.get(child.dishId).updatedAt))
   }
   return linkedRecords
 }
 
-function decodeJson(entryName, bytes) {
+function decodeManifest(bytes) {
   try {
     return JSON.parse(new TextDecoder('utf-8', { fatal: true }).decode(bytes))
-  } catch (cause) {
-    throw new BackupFormatError('invalidJson', `${entryName} is not UTF-8 JSON`, { location: entryName, cause })
+  } catch (error) {
+    throw createInvalidJsonError(MANIFEST_ENTRY_NAME, error)
   }
 }
 
 /** @returns {{ exportedAt: number }} */
 export function parseManifest(bytes) {
-  const manifest = decodeJson(MANIFEST_ENTRY_NAME, bytes)
+  const manifest = decodeManifest(bytes)
   if (manifest?.format !== BACKUP_FORMAT) {
     throw new BackupFormatError(
       formatSchema.safeParse(manifest).success ? 'newerFormat' : 'notBackup',
@@ -105,32 +113,7 @@ export function parseManifest(bytes) {
   return parseValue(manifestSchema, manifest, ['manifest'])
 }
 
-/** @returns {{ records: Record<string, object[]>, language?: string }} The live records by entity. */
-export function parseData(bytes, exportedAt) {
-  const data = parseValue(dataSchema, decodeJson(DATA_ENTRY_NAME, bytes))
-  const records = Object.fromEntries(ENTITIES.map(entity => [entity, parseLiveRecords(entity, data[entity])]))
-  return { records: linkRecords(records, exportedAt), language: data.settings?.language }
-}
-
-function serializeRows(entity, rows) {
-  const fields = Object.keys(RECORD_SCHEMAS[entity].shape).filter(field => field !== 'mergedIntoTagId')
-  return rows.map(row => {
-    const record = {}
-    for (const field of fields) {
-      record[field] = field === 'createdAt' || field === 'updatedAt' ? new Date(row[field]).toISOString() : row[field]
-    }
-    return record
-  })
-}
-
-function encodeJson(value) {
-  return new TextEncoder().encode(JSON.stringify(value))
-}
-
-/** Returns the bytes of manifest.json and data.json. What belongs to one device or account is left out. */
-export function serializeBackup(rowsByEntity, { exportedAt, appVersion, language }) {
-  const records = Object.fromEntries(ENTITIES.map(entity => [entity, serializeRows(entity, rowsByEntity[entity])]))
-  const counts = { ...Object.fromEntries(ENTITIES.map(entity => [entity, records[entity].length])), settings: 1 }
-  const manifest = { format: BACKUP_FORMAT, exportedAt: new Date(exportedAt).toISOString(), appVersion, counts }
-  return { manifestBytes: encodeJson(manifest), dataBytes: encodeJson({ ...records, settings: { language } }) }
+/** Checks that `data` has an array for each entity, and returns its `settings` if they are valid. */
+export function parseSettings(data) {
+  return parseValue(dataSchema, data).settings
 }

@@ -2,7 +2,7 @@ import { MAX_SOURCE_VIDEO_BYTES } from '../domain/limits'
 import { BackupFormatError, InsufficientSpaceError } from './errors'
 
 export const MAX_ENTRY_COUNT = 500_000
-// A Hermes string holds at most 2^28 code units.
+// A restore keeps the records of data.json in memory.
 export const MAX_JSON_BYTES = 250_000_000
 export const MAX_MEDIA_ENTRY_BYTES = MAX_SOURCE_VIDEO_BYTES
 export const MAX_TOTAL_BYTES = 1_000_000_000_000

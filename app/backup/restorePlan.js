@@ -66,16 +66,26 @@ function getDishOutcome({ mode, storedRows }, dish) {
   return isUpdated ? 'updated' : 'unchanged'
 }
 
-/** Returns the rows of `dishes` with all their children, and of the tags and reminders that win. */
+/** Two copies of one version of a dish can differ in their children, if either comes from an unfinished pull. */
+function isMissingChild({ storedRows }, entity, child, dish) {
+  const storedDish = storedRows.dishes.get(dish.id)
+  const isSameVersion = isLive(storedDish) && storedDish.updatedAt === dish.updatedAt
+  return isSameVersion && isNewer(child, storedRows[entity].get(child.id))
+}
+
+/** Returns the rows of `dishes` with all their children, of missing children, and of the tags and reminders that win. */
 function buildRestoredRows(context, dishes) {
   const { mode, records, storedRows } = context
-  const optionsByDishId = new Map(
-    dishes.map(dish => [dish.id, getWriteOptions(context, dish, storedRows.dishes.get(dish.id))]),
-  )
+  const dishesById = new Map(records.dishes.map(dish => [dish.id, dish]))
+  const restoredDishIds = getIds(dishes)
   const buildChildRows = entity =>
-    records[entity]
-      .filter(child => optionsByDishId.has(child.dishId))
-      .map(child => buildRow(context, entity, child, optionsByDishId.get(child.dishId)))
+    records[entity].flatMap(child => {
+      const dish = dishesById.get(child.dishId)
+      const options = getWriteOptions(context, dish, storedRows.dishes.get(dish.id))
+      if (restoredDishIds.has(dish.id)) return buildRow(context, entity, child, options)
+      if (!isMissingChild(context, entity, child, dish)) return []
+      return buildRow(context, entity, child, { ...options, isNewEdit: false })
+    })
   const isWinner = (entity, record) => mode === 'replace' || isNewer(record, storedRows[entity].get(record.id))
 
   const dishTags = buildChildRows('dishTags')
@@ -125,6 +135,11 @@ function buildMergeAdjustments(context, entity, restoredRows) {
   })
 }
 
+function countDishesWithRestoredChildren(dishes, restoredRows) {
+  const dishIds = new Set(DISH_CHILD_ENTITIES.flatMap(entity => restoredRows[entity].map(child => child.dishId)))
+  return dishes.filter(dish => dishIds.has(dish.id)).length
+}
+
 /**
  * @param {RestoreContext} context
  * @returns {{ edits: Record<string, object[]>, summary: RestoreSummary }} `edits` is for `storeLocalEdits`.
@@ -149,10 +164,11 @@ export function planRestore(context) {
     recoveredMedia.filter(media => !restoredMediaIds.has(media.id)).map(media => setFileState(context, media)),
   )
 
+  const completedCount = isReplace ? 0 : countDishesWithRestoredChildren(unchanged, restoredRows)
   const summary = {
     addedCount: added.length,
-    updatedCount: updated.length,
-    unchangedCount: unchanged.length,
+    updatedCount: updated.length + completedCount,
+    unchangedCount: unchanged.length - completedCount,
     deletedCount: deleted.length,
     removedCount: edits.dishes.filter(dish => !isLive(dish)).length,
     recoveredFileCount: recoveredMedia.length,

@@ -5,7 +5,7 @@ import { FileAccessError } from './errors'
 import { InflateStream } from './InflateStream'
 
 // The Blob and Text variants need a `Response` that accepts a stream, which React Native's does not.
-export { Uint8ArrayReader, Uint8ArrayWriter } from '@zip.js/zip.js/index-native.cjs'
+export { Uint8ArrayWriter } from '@zip.js/zip.js/index-native.cjs'
 
 configure({
   useWebWorkers: false,
@@ -17,6 +17,8 @@ configure({
 
 /** The longest read is that of the central directory. A damaged header can request gigabytes. */
 const MAX_READ_BYTES = 128_000_000
+/** bsdtar can pad an archive to a whole block. */
+const MAX_PADDING_BYTES = 65_535
 
 function throwFileAccessError(error) {
   throw new FileAccessError(error)
@@ -67,7 +69,13 @@ export async function writeToFile(fileStorage, path, callback) {
  * Without `preventClose`, zip.js closes a stream that has failed, and that error replaces the original one.
  */
 export function createZipReader(source, signal) {
-  return new ZipReader(source, { checkSignature: true, strictness: 'strict', preventClose: true, signal })
+  return new ZipReader(source, {
+    checkSignature: true,
+    strictness: 'strict',
+    maxAppendedDataSize: MAX_PADDING_BYTES,
+    preventClose: true,
+    signal,
+  })
 }
 
 /**

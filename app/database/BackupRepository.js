@@ -5,13 +5,19 @@ import { JSON_LIST } from './Session'
 import { getAccountId } from './syncState'
 import { mergeDuplicateTags } from './tagMerge'
 
+const ROWS_PER_PAGE = 1_000
+
+function getHasLiveParentSql(entity, idColumn) {
+  return `EXISTS (SELECT 1 FROM ${entity} AS parent WHERE parent.id = +${idColumn} AND parent.deletedAt IS NULL)`
+}
+
 // After a pull, a live child can belong to a dish or tag that is deleted or has not arrived.
-const IS_LIVE_CHILD_SQL = 'deletedAt IS NULL AND +dishId IN (SELECT id FROM dishes WHERE deletedAt IS NULL)'
+const IS_LIVE_CHILD_SQL = `deletedAt IS NULL AND ${getHasLiveParentSql('dishes', 'dishId')}`
 
 const LIVE_ROW_CONDITIONS = {
   tags: 'deletedAt IS NULL',
   dishes: 'deletedAt IS NULL',
-  dishTags: `${IS_LIVE_CHILD_SQL} AND +tagId IN (SELECT id FROM tags WHERE deletedAt IS NULL)`,
+  dishTags: `${IS_LIVE_CHILD_SQL} AND ${getHasLiveParentSql('tags', 'tagId')}`,
   dishLinks: IS_LIVE_CHILD_SQL,
   media: IS_LIVE_CHILD_SQL,
   reminders: 'deletedAt IS NULL',
@@ -70,12 +76,16 @@ export class BackupRepository {
     })
   }
 
-  /** Resolves to a consistent snapshot of the live rows, by entity. */
-  listLiveRows() {
+  /** Calls `onPage(entity, rows)` with each page of one consistent snapshot of the live rows. */
+  readLiveRows(onPage) {
     return this.database.read(async session => {
-      const rows = {}
-      for (const entity of ENTITIES) rows[entity] = await selectRecords(session, entity, LIVE_ROW_CONDITIONS[entity])
-      return rows
+      for (const entity of ENTITIES) {
+        const { maxRowId } = await session.selectRow(`SELECT max(rowid) AS maxRowId FROM ${entity}`)
+        const conditionSql = `rowid > ? AND rowid <= ? AND ${LIVE_ROW_CONDITIONS[entity]}`
+        for (let rowId = 0; rowId < maxRowId; rowId += ROWS_PER_PAGE) {
+          onPage(entity, await selectRecords(session, entity, conditionSql, [rowId, rowId + ROWS_PER_PAGE]))
+        }
+      }
     })
   }
 

@@ -13,9 +13,16 @@ const timestamp = z
 const nonNegativeInteger = z.int().min(0)
 const version = { updatedAt: timestamp, deletedAt: timestamp.nullable() }
 
-/** zod's own `max` counts code points, and would accept text that firestore.rules refuses. */
+const UNPAIRED_SURROGATE_PATTERN = /[\ud800-\udbff](?![\udc00-\udfff])|(?<![\ud800-\udbff])[\udc00-\udfff]/g
+
+/**
+ * zod's own `max` counts code points, and would accept text that firestore.rules refuses. An unpaired surrogate is
+ * replaced, because it returns from SQLite as three characters and could take a stored record over `maxLength`.
+ */
 function limitLength(stringSchema, maxLength) {
-  return stringSchema.refine(text => text.length <= maxLength, `Expected at most ${maxLength} UTF-16 code units`)
+  return stringSchema
+    .overwrite(text => text.replace(UNPAIRED_SURROGATE_PATTERN, '\ufffd'))
+    .refine(text => text.length <= maxLength, `Expected at most ${maxLength} UTF-16 code units`)
 }
 
 /** The synced fields of each entity. Timestamps are milliseconds since the epoch. Parents precede their children. */

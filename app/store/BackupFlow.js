@@ -24,7 +24,8 @@ export class BackupFlow {
   step = null
   #abortController = null
 
-  constructor() {
+  constructor({ syncStore }) {
+    this.syncStore = syncStore
     makeObservable(this, { step: observable.struct, setStep: action })
   }
 
@@ -37,6 +38,13 @@ export class BackupFlow {
   /** Rounds to whole percent, so that the screen renders at most 100 times a phase. */
   setProgress(phase, fraction) {
     this.setStep({ name: 'running', phase, fraction: Math.floor(fraction * 100) / 100 })
+  }
+
+  /** Resolves to whether the sync succeeded. An abort ends the wait, not the sync. */
+  syncRecords(signal) {
+    const aborted = new Promise(resolve => signal.addEventListener('abort', () => resolve(false)))
+    this.setProgress('syncing', 0)
+    return Promise.race([this.syncStore.syncRecords(), aborted])
   }
 
   /** Runs `task`, which receives an `AbortSignal` and resolves to the next step. Does nothing while a task is running. */

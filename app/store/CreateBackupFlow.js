@@ -2,18 +2,18 @@ import { BackupWriter } from '../backup/BackupWriter'
 import { BackupFlow, getFailureCause } from './BackupFlow'
 
 /**
- * Its phases are `downloading` and `writing`. Its own steps are `downloadsFailed` and `ready`. A ready archive has the
- * actions `share` and `save`: the step holds the `pendingAction`, the `completedActions` and the `cause` of a failed one.
+ * Its phases are `syncing`, `downloading` and `writing`. Its own steps are `downloadsFailed` and `ready`. A ready archive
+ * has the actions `share` and `save`: the step holds the `pendingAction`, the `completedActions` and the `cause` of a
+ * failed one.
  */
 export class CreateBackupFlow extends BackupFlow {
   #archive = null
 
   constructor(dependencies) {
-    super()
-    const { backupRepository, syncStore, settingsStore, toastStore, documentGateway, fileStorage } = dependencies
+    super(dependencies)
+    const { backupRepository, settingsStore, toastStore, documentGateway, fileStorage } = dependencies
     this.backupWriter = new BackupWriter(dependencies)
     this.backupRepository = backupRepository
-    this.syncStore = syncStore
     this.settingsStore = settingsStore
     this.toastStore = toastStore
     this.documentGateway = documentGateway
@@ -22,6 +22,9 @@ export class CreateBackupFlow extends BackupFlow {
 
   createBackup({ shouldSkipDownloads = false } = {}) {
     return this.runTask(async signal => {
+      // An unfinished pull leaves dishes without their media, and a replace from such a backup would delete those.
+      const hasSyncFailed = this.syncStore.isEnabled && !(await this.syncRecords(signal))
+      if (signal.aborted) return null
       this.setProgress('writing', 0)
       const failedCount = shouldSkipDownloads ? 0 : await this.#downloadMissingMedia(signal)
       if (signal.aborted) return null
@@ -33,7 +36,7 @@ export class CreateBackupFlow extends BackupFlow {
         signal,
       })
       const { dishIds, size, missingFileCount } = this.#archive
-      return { name: 'ready', dishCount: dishIds.length, size, missingFileCount, completedActions: [] }
+      return { name: 'ready', dishCount: dishIds.length, size, missingFileCount, hasSyncFailed, completedActions: [] }
     })
   }
 

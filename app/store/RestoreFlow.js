@@ -15,11 +15,10 @@ export class RestoreFlow extends BackupFlow {
   #backup = null
 
   constructor(dependencies) {
-    super()
-    const { syncStore, accountStore, settingsStore, toastStore, documentGateway, fileStorage } = dependencies
+    super(dependencies)
+    const { accountStore, settingsStore, toastStore, documentGateway, fileStorage } = dependencies
     this.backupReader = new BackupReader(dependencies)
     this.backupRestorer = new BackupRestorer({ ...dependencies, backupReader: this.backupReader })
-    this.syncStore = syncStore
     this.accountStore = accountStore
     this.settingsStore = settingsStore
     this.toastStore = toastStore
@@ -44,7 +43,7 @@ export class RestoreFlow extends BackupFlow {
     this.#runFileTask(async signal => {
       // A replace can remove from the account only the records that this device has.
       const mustSync = mode === 'replace' && this.accountStore.isSignedIn
-      if (mustSync && !(await this.#syncRecords(signal))) {
+      if (mustSync && !(await this.syncRecords(signal))) {
         return signal.aborted ? null : { name: 'failed', cause: 'syncFailed' }
       }
       const backup = this.#backup
@@ -72,13 +71,6 @@ export class RestoreFlow extends BackupFlow {
 
   #getChoosingStep() {
     return { name: 'choosing', dishCount: this.#backup.records.dishes.length, exportedAt: this.#backup.exportedAt }
-  }
-
-  /** Resolves to whether the sync succeeded. An abort ends the wait, not the sync. */
-  #syncRecords(signal) {
-    this.setProgress('syncing', 0)
-    const aborted = new Promise(resolve => signal.addEventListener('abort', () => resolve(false)))
-    return Promise.race([this.syncStore.syncRecords(), aborted])
   }
 
   /** The picked copy can take gigabytes, so it is deleted as soon as the step offers nothing that reads it. */

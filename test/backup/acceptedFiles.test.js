@@ -44,6 +44,12 @@ test.each([
   expect(await readJournal(device)).toEqual(expectedJournal)
 })
 
+test('restores an archive that is padded to a whole block', async () => {
+  await restoreBackupFile(device, Buffer.concat([backupFile], 10_240), 'replace')
+
+  expect(await readJournal(device)).toEqual(expectedJournal)
+})
+
 function stringifyWith(data, mapObject) {
   return JSON.stringify(data, (_, value) => (value?.constructor === Object ? mapObject(value) : value))
 }
@@ -54,6 +60,7 @@ test.each([
   ['another key order', data => stringifyWith(data, object => Object.fromEntries(Object.entries(object).reverse()))],
   ['datetimes with a space and a short offset', data => JSON.stringify(data).replace(/T([\d:.]{12})Z/g, ' $1+0000')],
   ['an unknown language', data => JSON.stringify({ ...data, settings: { language: 'fr' } })],
+  ['an unknown array', data => JSON.stringify({ ...data, constructor: [{ id: 1 }, null] })],
   ['unknown keys', data => stringifyWith(data, object => ({ ...object, comment: 'checked' }))],
   [
     'no null values',

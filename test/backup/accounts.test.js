@@ -33,6 +33,30 @@ async function expectEqualJournals(restoredDevice, otherDevice) {
   expect(await readJournal(otherDevice)).toEqual(await readJournal(restoredDevice))
 }
 
+describe('a backup while signed in', () => {
+  beforeEach(async () => {
+    await addDish(secondDevice, { name: 'Soup' })
+    await syncDevices(secondDevice)
+  })
+
+  test('contains the records that this device had not pulled', async () => {
+    const flow = firstDevice.backupStore.createFlow
+
+    await flow.createBackup()
+
+    expect(flow.step).toMatchObject({ name: 'ready', dishCount: 4, hasSyncFailed: false })
+  })
+
+  test('is created with a warning when the sync fails', async () => {
+    const flow = firstDevice.backupStore.createFlow
+    firstDevice.services.cloud.network.failRequests(ALL_REQUESTS, 'unreachable')
+
+    await flow.createBackup()
+
+    expect(flow.step).toMatchObject({ name: 'ready', dishCount: 3, hasSyncFailed: true })
+  })
+})
+
 describe('a backup while media are only in the cloud', () => {
   test('contains those files', async () => {
     const entries = await unzipEntries(await createBackupFile(secondDevice))

@@ -2,7 +2,13 @@ import { autorun, when } from 'mobx'
 
 import { ARCHIVE_DIRECTORY } from '../../app/backup/BackupWriter'
 import { getMediaPath } from '../../app/domain/mediaPaths'
-import { addSampleJournal, createBackupFile, readMediaContent, unzipEntries } from '../support/backupHelpers'
+import {
+  addSampleJournal,
+  createBackupFile,
+  readMediaContent,
+  restoreBackupFile,
+  unzipEntries,
+} from '../support/backupHelpers'
 import { registerCleanup } from '../support/cleanup'
 import { createTestDevice, restartDevice } from '../support/testDevice'
 
@@ -74,6 +80,30 @@ test('counts a missing media file and backs up the rest', async () => {
   await flow.createBackup()
 
   expect(flow.step).toMatchObject({ name: 'ready', dishCount: 3, missingFileCount: 1 })
+})
+
+test('counts a file that is deleted during the backup, and the rest restores', async () => {
+  const openReader = fileStorage.openReader.bind(fileStorage)
+  jest.spyOn(fileStorage, 'openReader').mockImplementationOnce(async uri => {
+    await device.dishRepository.deleteDish(curry.id)
+    return openReader(uri)
+  })
+
+  await flow.createBackup()
+  await flow.saveArchive()
+
+  expect(flow.step).toMatchObject({ name: 'ready', missingFileCount: 2 })
+  const [{ content }] = device.services.documentGateway.savedFiles
+  const { summary } = await restoreBackupFile(await createTestDevice(), content, 'replace')
+  expect(summary).toMatchObject({ addedCount: 3, missingFileCount: 2 })
+})
+
+test('fails when a file exists and cannot be opened', async () => {
+  jest.spyOn(fileStorage, 'openReader').mockRejectedValueOnce(new Error('EMFILE'))
+
+  await flow.createBackup()
+
+  expect(flow.step).toEqual({ name: 'failed', cause: 'unknown' })
 })
 
 test('reports progress that rises from 0 to 1', async () => {

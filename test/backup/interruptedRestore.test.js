@@ -116,3 +116,25 @@ test('keeps extracted files from a clean-up that runs before the commit', async 
 
   expect(await readJournal(device)).toEqual(backupJournal)
 })
+
+describe('when a file that it did not need to extract is deleted midway', () => {
+  beforeEach(async () => {
+    await replaceJournal()
+    jest.spyOn(device.services.fileStorage, 'getFreeBytes').mockImplementationOnce(async () => {
+      await device.dishRepository.deleteDish(backupJournal.media[0].dishId)
+      return Infinity
+    })
+    await replaceJournal()
+  })
+
+  test('fails', () => {
+    expect(flow.step).toEqual({ name: 'failed', cause: 'unknown' })
+  })
+
+  test('restores that file on retry', async () => {
+    flow.retryRestore()
+    await flow.restoreBackup('replace')
+
+    expect(await readJournal(device)).toEqual(backupJournal)
+  })
+})

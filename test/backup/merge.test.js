@@ -2,6 +2,7 @@ import { getMediaPath } from '../../app/domain/mediaPaths'
 import {
   addSampleJournal,
   createBackupFile,
+  editArchiveJson,
   readJournal,
   readMediaContent,
   restoreBackupFile,
@@ -67,6 +68,17 @@ test('gives a newer dish on the phone none of the children that were removed fro
 
   expect(await device.dishRepository.getDish(curry.id)).toEqual(editedDish)
   expect(readMediaContent(device, curry.media[0])).toBeNull()
+})
+
+test('adds the children that the phone lacks to the same version of a dish', async () => {
+  const otherDevice = await createTestDevice()
+  const removeChildren = data => Object.assign(data, { dishTags: [], dishLinks: [], media: [] })
+  await restoreBackupFile(otherDevice, await editArchiveJson(backupFile, 'data.json', removeChildren), 'merge')
+
+  const { summary } = await restoreBackupFile(otherDevice, backupFile, 'merge')
+
+  expect(summary).toMatchObject({ updatedCount: 2, unchangedCount: 1 })
+  expect(await readJournal(otherDevice)).toEqual(await readJournal(device))
 })
 
 test('takes the fields, tags and links of a dish that is newer in the backup', async () => {

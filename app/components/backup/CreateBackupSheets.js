@@ -27,7 +27,7 @@ function DownloadsFailedSheet({ step, flow }) {
 
 function ReadySheet({ step, flow }) {
   const { t, formatBytes } = useTranslator()
-  const { dishCount, size, missingFileCount, pendingAction, completedActions, cause } = step
+  const { dishCount, size, missingFileCount, hasSyncFailed, pendingAction, completedActions, cause } = step
   const isExported = completedActions.length > 0
   // Closing discards the archive, so until it is exported a stray touch outside the sheet does not close it.
   const isDismissible = isExported && !pendingAction
@@ -37,6 +37,7 @@ function ReadySheet({ step, flow }) {
       message={t('backup.readyMessage', { count: dishCount, size: formatBytes(size) })}
       onClose={isDismissible ? flow.closeFlow : undefined}
     >
+      {hasSyncFailed && <Banner icon='cloud-off-outline' message={t('backup.notSynced')} />}
       {missingFileCount > 0 && (
         <Banner icon='image-off-outline' message={t('backup.filesLeftOut', { count: missingFileCount })} />
       )}
