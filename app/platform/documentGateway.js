@@ -22,6 +22,22 @@ async function copyToCache(contentUri) {
   }
 }
 
+/** On Android, the URI of a document cannot be derived from its directory and name. */
+async function deleteDirectoryEntry(directory, name) {
+  const entry = directory.list().find(candidate => candidate.name === name)
+  entry?.delete()
+}
+
+async function copyToDirectory(file, directory) {
+  try {
+    await file.copy(directory, { overwrite: true })
+  } catch (error) {
+    // A truncated copy would pass for a complete one. A failed clean-up must not hide `error`.
+    await Promise.allSettled([deleteDirectoryEntry(directory, file.name)])
+    throw error
+  }
+}
+
 /** @type {import('../services/deviceServices').DocumentGateway} */
 export const documentGateway = {
   async pickFile() {
@@ -37,7 +53,7 @@ export const documentGateway = {
 
   async saveToDirectory(uri) {
     try {
-      await new File(uri).copy(await Directory.pickDirectoryAsync(), { overwrite: true })
+      await copyToDirectory(new File(uri), await Directory.pickDirectoryAsync())
       return true
     } catch (error) {
       if (CANCELLATION_CODES.includes(error.code)) return false

@@ -76,3 +76,18 @@ test('rejects when the chosen directory cannot be written', async () => {
 
   await expect(documentGateway.saveToDirectory(writeFile(ARCHIVE_URI, 'archive'))).rejects.toThrow()
 })
+
+test('deletes only the truncated copy when saving to a directory fails', async () => {
+  const directory = new Directory('file:///storage/Full')
+  writeFile('file:///storage/Full/earlier.zip', 'archive')
+  pickDirectory.mockResolvedValueOnce(directory)
+  jest.spyOn(File.prototype, 'copy').mockImplementationOnce(async () => {
+    writeFile('file:///storage/Full/okawari.zip', 'arc')
+    throw new Error('ENOSPC')
+  })
+  const archiveUri = writeFile(ARCHIVE_URI, 'archive')
+
+  await expect(documentGateway.saveToDirectory(archiveUri)).rejects.toThrow('ENOSPC')
+
+  expect(directory.list().map(entry => entry.name)).toEqual(['earlier.zip'])
+})
