@@ -11,7 +11,7 @@ export default {
     },
     cloud: {
       title: 'If you sign in',
-      body: 'Your email address, dishes, notes, links, tags, photos, videos and reminders are stored in the cloud, with Google Firebase and our file storage, so that your phones stay in step. No other user can read them.\n\nThey are encrypted on the way, but not end-to-end encrypted: the people who run the servers could access them.',
+      body: 'Your email address, dishes, notes, links, tags, photos, videos and reminders are stored in the cloud, with Google Firebase and our file storage, so that your phones stay in step. They stay there when you sign out. No other user can read them, and dishes that you choose not to merge are never sent.\n\nThey are encrypted on the way, but not end-to-end encrypted: the people who run the servers could access them.\n\nSign-in codes go through our email provider. The servers also see your phone’s IP address, and use it to prevent abuse.',
     },
     backups: {
       title: 'Backup files',
@@ -19,7 +19,7 @@ export default {
     },
     deletion: {
       title: 'Deleting your data',
-      body: 'When you delete a dish, its photos and videos leave this phone at once. Its text and any cloud copy are erased after 30 days.\n\nTo erase everything in the cloud now, open Settings, then Account, then “Delete account and cloud data”. To erase everything on this phone, uninstall Okawari.',
+      body: 'When you delete a dish, Okawari removes its photos and videos from this phone at once. Your photo library is left as it is. The text is erased when you use Okawari 30 days or more later, and any cloud copy about 30 days after the deletion syncs.\n\nTo erase your account and its journal from the cloud now, open Settings, then Account, then “Delete account and cloud data”. To erase the journal on this phone, uninstall Okawari. Backup files stay until you delete them.',
     },
   },
   ja: {
@@ -34,7 +34,7 @@ export default {
     },
     cloud: {
       title: 'ログインした場合',
-      body: '端末間で同期するため、メールアドレス、料理の記録、メモ、リンク、タグ、写真、動画、リマインダーをクラウド（Google Firebaseと運営者のファイル保管先）に保存します。ほかの利用者が見ることはできません。\n\n通信は暗号化されますが、エンドツーエンド暗号化ではありません。サーバーの運営者は、技術的には内容にアクセスできます。',
+      body: '端末間で同期するため、メールアドレス、料理の記録、メモ、リンク、タグ、写真、動画、リマインダーをクラウド（Google Firebaseと運営者のファイル保管先）に保存します。ログアウトしてもクラウドには残ります。ほかのユーザーが見ることはできず、アカウントに追加しなかった記録は送信しません。\n\n通信は暗号化されますが、エンドツーエンド暗号化ではありません。サーバーの運営者は、技術的には内容にアクセスできます。\n\n確認コードはメール配信サービスを通じてお送りします。また、不正利用を防ぐため、端末のIPアドレスを利用します。',
     },
     backups: {
       title: 'バックアップファイル',
@@ -42,7 +42,7 @@ export default {
     },
     deletion: {
       title: 'データの削除',
-      body: '料理の記録を削除すると、写真と動画はすぐにこの端末から消えます。文章とクラウド上のコピーは30日後に消去されます。\n\nクラウドのデータを今すぐすべて消すには、「設定」→「アカウント」→「アカウントとクラウドのデータを削除」を選んでください。この端末のデータをすべて消すには、アプリを削除してください。',
+      body: '料理の記録を削除すると、アプリ内の写真と動画はすぐにこの端末から消えます。写真ライブラリの元の写真は残ります。文章は30日後以降にアプリを使ったときに、クラウド上のコピーは削除を同期してから約30日後に消去されます。\n\nアカウントとクラウドの記録を今すぐ消すには、「設定」→「アカウント」→「アカウントとクラウドのデータを削除」を選んでください。この端末の記録をすべて消すには、アプリを削除してください。保存したバックアップファイルは、ご自身で削除するまで残ります。',
     },
   },
 }
