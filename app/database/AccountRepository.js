@@ -2,7 +2,7 @@ import { DISH_CHILD_ENTITIES, ENTITIES } from '../domain/records'
 import { removeDishesFromDrafts } from './draftWrites'
 import { selectRecords } from './recordQueries'
 import { storeLocalEdits } from './recordWrites'
-import { addUsedTagsToAccount } from './tagMerge'
+import { addUsedTagsToAccount, mergeDuplicateTags } from './tagMerge'
 import { enqueueUploads } from './TransferRepository'
 
 const IS_DEVICE_ONLY_SQL = 'deletedAt IS NULL AND ownerId IS NOT ?'
@@ -20,29 +20,34 @@ function countDeviceOnlyDishes(session, accountId) {
   )
 }
 
-/** Gives the selected rows to the account and queues them. `conditionSql` takes `accountId` as its parameter. */
-async function addRowsToAccount(session, accountId, { entity, conditionSql, dishIdSql }) {
-  await session.runStatement(
-    `INSERT INTO outbox (entity, entityId, ownerId, dishId)
-     SELECT ?, id, ?, ${dishIdSql} FROM ${entity} WHERE ${conditionSql}
-     ON CONFLICT DO UPDATE SET ownerId = excluded.ownerId, dishId = excluded.dishId, attempts = 0, nextTryAt = 0`,
-    [entity, accountId, accountId],
-  )
-  await session.runStatement(`UPDATE ${entity} SET ownerId = ? WHERE ${conditionSql}`, [accountId, accountId])
-  session.change.tables.add(entity).add('outbox')
-}
-
-/** Children are selected through their dish's owner, so they precede the dishes. */
+/** In push order. Each `conditionSql` takes `accountId` as its parameter. */
 const DEVICE_ONLY_SELECTIONS = [
   {
     entity: 'tags',
     conditionSql: IS_DEVICE_ONLY_SQL,
     dishIdSql: '(SELECT dishId FROM dishTags WHERE tagId = tags.id AND deletedAt IS NULL)',
   },
-  ...DISH_CHILD_ENTITIES.map(entity => ({ entity, conditionSql: HAS_DEVICE_ONLY_DISH_SQL, dishIdSql: 'dishId' })),
+  // A dish precedes its children, which the server's purge would take for orphans if it holds the dish's tombstone.
   { entity: 'dishes', conditionSql: IS_DEVICE_ONLY_SQL, dishIdSql: 'id' },
+  ...DISH_CHILD_ENTITIES.map(entity => ({ entity, conditionSql: HAS_DEVICE_ONLY_DISH_SQL, dishIdSql: 'dishId' })),
   { entity: 'reminders', conditionSql: IS_DEVICE_ONLY_SQL, dishIdSql: 'NULL' },
 ]
+
+async function addDeviceOnlyRowsToAccount(session, accountId) {
+  for (const { entity, conditionSql, dishIdSql } of DEVICE_ONLY_SELECTIONS) {
+    await session.runStatement(
+      `INSERT INTO outbox (entity, entityId, ownerId, dishId)
+       SELECT ?, id, ?, ${dishIdSql} FROM ${entity} WHERE ${conditionSql}
+       ON CONFLICT DO UPDATE SET ownerId = excluded.ownerId, dishId = excluded.dishId, attempts = 0, nextTryAt = 0`,
+      [entity, accountId, accountId],
+    )
+  }
+  // Children are selected through their dish's owner, so they change before the dishes.
+  for (const { entity, conditionSql } of [...DEVICE_ONLY_SELECTIONS].reverse()) {
+    await session.runStatement(`UPDATE ${entity} SET ownerId = ? WHERE ${conditionSql}`, [accountId, accountId])
+    session.change.tables.add(entity).add('outbox')
+  }
+}
 
 /** Leaves no tombstone, so that the next sign-in pulls everything again. */
 async function removeAccountRows(session, accountId) {
@@ -64,8 +69,9 @@ async function removeAccountRows(session, accountId) {
 
 /** Which account is signed in, and which rows belong to it. */
 export class AccountRepository {
-  constructor({ database }) {
+  constructor({ database, clock }) {
     this.database = database
+    this.clock = clock
   }
 
   /** @returns {Promise<{ accountId, email, isMergeChoicePending, lastSyncAt } | null>} */
@@ -104,7 +110,7 @@ export class AccountRepository {
       const media = await session.selectRows(`SELECT id FROM media WHERE ${HAS_DEVICE_ONLY_DISH_SQL}`, [accountId])
       const mediaIds = media.map(item => item.id)
       await enqueueUploads(session, mediaIds)
-      for (const selection of DEVICE_ONLY_SELECTIONS) await addRowsToAccount(session, accountId, selection)
+      await addDeviceOnlyRowsToAccount(session, accountId)
       // Earlier pulls skipped the records that share an id with a device-only dish.
       await session.runStatement('UPDATE syncAccount SET isMergeChoicePending = 0, pullCursor = 0')
     })
@@ -117,6 +123,8 @@ export class AccountRepository {
   /** A kept copy retains its owner and its outbox, so that it rejoins the same account. */
   removeAccount(accountId, { shouldKeepCopy }) {
     return this.#changeAccount(async session => {
+      // An unfinished pull can leave two tags with one name.
+      await mergeDuplicateTags(session, this.clock.now())
       await session.runStatement('DELETE FROM syncAccount')
       if (shouldKeepCopy) return
       await session.runStatement('DELETE FROM outbox WHERE ownerId = ?', [accountId])

@@ -82,6 +82,22 @@ export class SyncRepository {
     return pullCursor
   }
 
+  /** Resolves to whether the cursor was reset, because a device-only row that hid an account's record is deleted. */
+  resetCursorForSkippedRecords() {
+    return this.database.write(async session => {
+      let shouldResetCursor = false
+      for (const entity of ['dishes', 'reminders']) {
+        const rows = await session.selectRows(
+          `UPDATE ${entity} SET hasSkippedRecord = 0
+           WHERE hasSkippedRecord = 1 AND deletedAt IS NOT NULL RETURNING ownerId`,
+        )
+        shouldResetCursor ||= rows.some(row => row.ownerId !== this.accountId)
+      }
+      if (shouldResetCursor) await session.runStatement('UPDATE syncAccount SET pullCursor = 0')
+      return shouldResetCursor
+    })
+  }
+
   applyPulledRecords(entity, records) {
     return this.database.write(session => this.#applyServerRecords(session, entity, records))
   }

@@ -67,8 +67,12 @@ async function buildDishTagEdits(context, tags, shownTags) {
   const liveDishTags = await selectDishChildren(session, 'dishTags', dish.id)
   const linkedTagIds = liveDishTags.map(dishTag => dishTag.tagId)
   const linkedTags = await getRecordsById(session, 'tags', linkedTagIds)
-  // Keeping a link to a deleted tag would count as a new use of the tag, which revives it.
-  const deletedTags = [...linkedTags.values()].filter(tag => tag.deletedAt !== null && tag.mergedIntoTagId === null)
+  // Keeping a link that predates its tag's deletion would count as a new use of the tag, which revives it.
+  const isLinkedBeforeDeletion = tag =>
+    liveDishTags.some(link => link.tagId === tag.id && link.updatedAt <= tag.updatedAt)
+  const deletedTags = [...linkedTags.values()].filter(
+    tag => tag.deletedAt !== null && tag.mergedIntoTagId === null && isLinkedBeforeDeletion(tag),
+  )
   return buildChildEdits(context, 'dishTags', {
     liveChildren: liveDishTags,
     requestedChildren: tags.map(tag => ({ id: getDishTagId(dish.id, tag.id), tagId: tag.id })),

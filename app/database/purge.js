@@ -2,30 +2,29 @@ import { DISH_CHILD_ENTITIES, ENTITIES, TOMBSTONE_SCHEMAS } from '../domain/reco
 import { CONTENT_COLUMNS, DELETED_CONTENT_RETENTION_MS, markSuperseded } from '../domain/tombstones'
 import { selectRecords } from './recordQueries'
 import { storeLocalEdits, storeRecords } from './recordWrites'
+import { getAccountId } from './syncState'
 
 const ROWS_PER_TRANSACTION = 500
-
-// A child stays live under a deleted dish when one device adds it and another deletes the dish.
-const IS_ORPHAN_SQL = 'deletedAt IS NULL AND dishId IN (SELECT id FROM dishes WHERE deletedAt <= ?)'
 
 function toTombstoneRow(entity, row) {
   return { ...TOMBSTONE_SCHEMAS[entity].parse(row), ownerId: row.ownerId }
 }
 
-/** Another device may have revived the dish since `lastSyncAt`, so only the time up to then counts. */
-async function deleteSyncedOrphans(session, entity, { accountId, lastSyncAt }, now) {
-  const orphans = await selectRecords(session, entity, `${IS_ORPHAN_SQL} AND +ownerId = ?`, [
-    (lastSyncAt ?? 0) - DELETED_CONTENT_RETENTION_MS,
-    accountId,
-  ])
-  await storeLocalEdits(session, { [entity]: orphans.map(row => toTombstoneRow(entity, markSuperseded(row, now))) })
-}
-
-/** The tombstones have no owner, so the server's version replaces them if their account signs in again. */
-async function deleteUnsyncedOrphans(session, entity, account, now) {
-  const allOrphans = await selectRecords(session, entity, IS_ORPHAN_SQL, [now - DELETED_CONTENT_RETENTION_MS])
-  const tombstones = allOrphans
-    .filter(row => row.ownerId !== account?.accountId)
+/**
+ * An orphan is a live child of a deleted dish: one device added it while another deleted the dish. Those of the
+ * signed-in account are left to the server, because only it knows that no edit has revived the dish. The others become
+ * tombstones without an owner, so the server's version replaces them if their account signs in again.
+ */
+async function deleteUnsyncedOrphans(session, entity, now) {
+  const accountId = await getAccountId(session)
+  const orphans = await selectRecords(
+    session,
+    entity,
+    'deletedAt IS NULL AND dishId IN (SELECT id FROM dishes WHERE deletedAt <= ?)',
+    [now - DELETED_CONTENT_RETENTION_MS],
+  )
+  const tombstones = orphans
+    .filter(row => accountId === null || row.ownerId !== accountId)
     .map(row => toTombstoneRow(entity, { ...markSuperseded(row, now), ownerId: null }))
   await storeLocalEdits(session, { [entity]: tombstones })
 }
@@ -44,13 +43,7 @@ async function shrinkExpiredRows(session, entity, now) {
 
 /** Shrinks to tombstones the records deleted 30 days before `now`, and the live children of such dishes. */
 export async function purgeDeletedRecords(database, now) {
-  for (const entity of DISH_CHILD_ENTITIES) {
-    await database.write(async session => {
-      const account = await session.selectRow('SELECT accountId, lastSyncAt FROM syncAccount')
-      if (account) await deleteSyncedOrphans(session, entity, account, now)
-      await deleteUnsyncedOrphans(session, entity, account, now)
-    })
-  }
+  for (const entity of DISH_CHILD_ENTITIES) await database.write(session => deleteUnsyncedOrphans(session, entity, now))
   for (const entity of ENTITIES) {
     let hasMoreRows = true
     while (hasMoreRows) hasMoreRows = await database.write(session => shrinkExpiredRows(session, entity, now))

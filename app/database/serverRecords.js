@@ -13,7 +13,12 @@ import { moveDishTags } from './tagMerge'
 async function excludeDeviceOnlyUpdates(session, entity, updates, accountId) {
   if (entity === 'tags') return updates
   if (!DISH_CHILD_ENTITIES.includes(entity)) {
-    return updates.filter(({ row }) => row?.deletedAt !== null || row.ownerId === accountId)
+    const isDeviceOnly = ({ row }) => row?.deletedAt === null && row.ownerId !== accountId
+    const skippedUpdates = updates.filter(update => isDeviceOnly(update) && update.record.deletedAt === null)
+    await session.runStatement(`UPDATE ${entity} SET hasSkippedRecord = 1 WHERE id IN ${JSON_LIST}`, [
+      JSON.stringify(skippedUpdates.map(({ record }) => record.id)),
+    ])
+    return updates.filter(update => !isDeviceOnly(update))
   }
   const getDishId = ({ record, row }) => row?.dishId ?? record.dishId
   const deviceOnlyDishes = await session.selectRows(

@@ -39,9 +39,9 @@ export class AccountStore {
   #authUser = null
   #authLoaded = null
 
-  constructor({ database, cloud, settingsStorage, settingsStore, syncStore, toastStore }) {
+  constructor({ database, clock, cloud, settingsStorage, settingsStore, syncStore, toastStore }) {
     this.database = database
-    this.accountRepository = new AccountRepository({ database })
+    this.accountRepository = new AccountRepository({ database, clock })
     this.auth = cloud?.auth
     this.isAvailable = cloud !== null
     this.settingsStorage = settingsStorage
@@ -77,9 +77,11 @@ export class AccountStore {
   async start() {
     if (!this.isAvailable) return
     this.setState({ signOutReason: (await this.settingsStorage.getItem(SIGN_OUT_REASON_KEY)) || null })
-    await this.#mutex.runExclusive(() => {
+    await this.#mutex.runExclusive(async () => {
       this.#authLoaded = new Promise(resolve => this.#subscribe(resolve))
-      return this.#loadAccount()
+      await this.#loadAccount()
+      // A kill can leave a reason without its sign-out. If clearing it fails, the next launch does so.
+      if (this.isSignedIn && this.signOutReason) await Promise.allSettled([this.dismissSignOutReason()])
     })
   }
 
@@ -167,19 +169,23 @@ export class AccountStore {
   /** The two disagree after `Auth` ends a session, or after a kill between the steps of a sign-in or a sign-out. */
   async #reconcileWithAuth() {
     if ((this.#authUser?.uid ?? null) === this.accountId) return
-    if (this.isSignedIn) await this.#changeAccount(() => this.#forceSignOut('sessionExpired'))
+    if (this.isSignedIn) await this.#forceSignOut('sessionExpired')
     else await this.auth.signOut()
   }
 
   #handleSyncError = async error => {
     const reason = SIGN_OUT_REASONS_BY_ERROR_CODE[error.code]
-    if (reason) await this.toastStore.reportFailure(this.#changeSignedInAccount(() => this.#forceSignOut(reason)))
+    if (reason) await this.toastStore.reportFailure(this.#mutex.runExclusive(() => this.#forceSignOut(reason)))
   }
 
+  /** Sync stays on until the sign-out is stored: restarting it after a failed write would retry without a backoff. */
   async #forceSignOut(reason) {
+    if (!this.isSignedIn) return
     const { accountId } = this
-    await this.#saveSignOutReason(reason)
-    await this.#endSession({ shouldKeepCopy: true })
+    await this.settingsStorage.setItem(SIGN_OUT_REASON_KEY, reason)
+    await this.accountRepository.removeAccount(accountId, { shouldKeepCopy: true })
+    this.setState({ signOutReason: reason })
+    await this.#changeAccount(() => this.auth.signOut())
     // If the server cannot be asked, the reason stays as it is.
     if (reason === 'sessionExpired') Promise.allSettled([this.#checkForDeletion(accountId)])
   }

@@ -5,6 +5,8 @@ import { ERROR_ATTEMPT_COUNT } from '../domain/retry'
 export class PendingChangeCounter {
   #pendingDishIds = new Set()
   #failedDishIds = new Set()
+  /** Stays true after a count that failed, so that the next one rechecks every dish. */
+  #isStale = false
 
   constructor({ database, accountId }) {
     this.database = database
@@ -17,9 +19,12 @@ export class PendingChangeCounter {
    */
   countChanges(changedDishIds) {
     return this.database.read(async session => {
-      const dishes = await selectPendingDishes(session, this.accountId, changedDishIds)
+      const dishIds = this.#isStale ? null : changedDishIds
+      this.#isStale = true
+      const dishes = await selectPendingDishes(session, this.accountId, dishIds)
       const standaloneOperations = await summarizeStandaloneOperations(session, this.accountId)
-      for (const dishId of changedDishIds ?? [...this.#pendingDishIds]) {
+      this.#isStale = false
+      for (const dishId of dishIds ?? [...this.#pendingDishIds]) {
         this.#pendingDishIds.delete(dishId)
         this.#failedDishIds.delete(dishId)
       }

@@ -19,6 +19,7 @@ export class RecordPuller {
   }
 
   async pullRecords(onProgress) {
+    if (await this.syncRepository.resetCursorForSkippedRecords()) this.#unfinishedPull = null
     // Records that changed since an unfinished pull began have left its range, so it does not count as complete.
     const afterRevision = this.#unfinishedPull
       ? await this.#pullRemainingPages(onProgress)

@@ -97,6 +97,8 @@ export class SyncEngine {
       await pusher.pushRecords(reportProgress)
       await puller.pullRecords(reportProgress)
     } while (await this.#hasDueOperations())
+    // Repeats a count that failed in a database listener, where no one receives the error.
+    await this.#refreshPendingCount([])
     const lastSyncAt = this.dependencies.clock.now()
     await syncRepository.saveLastSyncAt(lastSyncAt)
     this.#setState({ lastSyncAt })

@@ -35,6 +35,15 @@ export class FakeNetwork {
     })
   }
 
+  /** The first `successCount` requests succeed, and the others never reach the server. */
+  failRequestsAfter(requestName, successCount) {
+    let requestCount = 0
+    this.interceptRequests(requestName, async handleRequest => {
+      if (requestCount++ < successCount) return handleRequest()
+      throw new CloudError('unreachable', `Injected failure of ${requestName} after ${successCount} requests`)
+    })
+  }
+
   /** The server handles the requests, but the device sees them fail. */
   loseReplies(requestName) {
     this.interceptRequests(requestName, async handleRequest => {

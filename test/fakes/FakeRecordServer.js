@@ -1,5 +1,11 @@
 import { CloudError } from '../../app/domain/cloudError'
-import { ENTITIES, getDishTagId, RECORD_SCHEMAS, TOMBSTONE_SCHEMAS } from '../../app/domain/records'
+import {
+  DISH_CHILD_ENTITIES,
+  ENTITIES,
+  getDishTagId,
+  RECORD_SCHEMAS,
+  TOMBSTONE_SCHEMAS,
+} from '../../app/domain/records'
 
 const copyRecord = record => JSON.parse(JSON.stringify(record))
 
@@ -65,18 +71,31 @@ export class FakeRecordServer {
       .slice(0, pageSize)
     return {
       records: page.map(({ record }) => copyRecord(record)),
-      nextPageToken: page.length === pageSize ? page.at(-1) : null,
+      nextPageToken: page.length === pageSize ? { ...page.at(-1) } : null,
     }
   }
 
-  /** Shrinks the deleted records received up to `receivedUntil` to tombstones. Returns the ids of the purged media. */
+  /**
+   * Shrinks to tombstones the deleted records, and the live children of purged dishes, that were received up to
+   * `receivedUntil`. Returns the ids of the purged media.
+   */
   purgeDeletedRecords(receivedUntil) {
-    const isExpired = ({ record, receivedAt }) => record.deletedAt !== null && receivedAt <= receivedUntil
+    const isDue = document => document?.receivedAt <= receivedUntil
+    const isExpired = document => isDue(document) && document.record.deletedAt !== null
+    const isOrphan = ({ record }) => record.deletedAt === null && isExpired(this.#documents.dishes.get(record.dishId))
+    const listDocuments = entity => [...this.#documents[entity].values()]
+
+    for (const orphan of DISH_CHILD_ENTITIES.flatMap(listDocuments).filter(isDue).filter(isOrphan)) {
+      orphan.record.deletedAt = this.#documents.dishes.get(orphan.record.dishId).record.deletedAt
+      orphan.revision = ++this.revisionCounter
+    }
     for (const entity of ENTITIES) {
-      for (const document of [...this.#documents[entity].values()].filter(isExpired)) {
+      for (const document of listDocuments(entity).filter(isExpired)) {
         document.record = TOMBSTONE_SCHEMAS[entity].parse(document.record)
       }
     }
-    return [...this.#documents.media.values()].filter(isExpired).map(({ record }) => record.id)
+    return listDocuments('media')
+      .filter(isExpired)
+      .map(({ record }) => record.id)
   }
 }

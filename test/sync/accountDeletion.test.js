@@ -1,8 +1,9 @@
 import { when } from 'mobx'
 
+import { getRetryDelayMs } from '../../app/domain/retry'
 import { ALL_REQUESTS } from '../fakes/FakeNetwork'
 import { addDish, createMediaItem, listDishNames } from '../support/builders'
-import { createSyncedPair, signInDevice, syncDevices } from '../support/syncHelpers'
+import { createSyncedPair, signInDevice, syncDevices, waitUntilIdle } from '../support/syncHelpers'
 import { restartDevice } from '../support/testDevice'
 
 let backend, deviceA, deviceB, uid, accountStore, cloud
@@ -59,6 +60,26 @@ test('after a failed deletion the journal is intact and still syncs', async () =
   expect([await listDishNames(deviceB), await deviceB.syncStore.syncNow()]).toEqual([['Curry'], true])
 })
 
+test('a deletion whose reply was lost ends in a sign-out that says why', async () => {
+  cloud.network.loseReplies('deleteAccount')
+
+  await expect(accountStore.deleteAccount({ shouldKeepCopy: true })).rejects.toMatchObject({ code: 'unreachable' })
+  await when(() => !accountStore.isSignedIn)
+
+  expect(accountStore.signOutReason).toBe('accountDeleted')
+})
+
+test('a reason that a kill left without its sign-out is not shown', async () => {
+  jest.spyOn(accountStore.accountRepository, 'removeAccount').mockRejectedValue(new Error('Injected kill'))
+  cloud.network.failRequests(ALL_REQUESTS, 'unauthenticated')
+  await deviceB.syncStore.syncNow()
+  cloud.network.clearFaults()
+
+  const restartedDevice = await restartDevice(deviceB)
+
+  expect(restartedDevice.accountStore).toMatchObject({ isSignedIn: true, signOutReason: null })
+})
+
 test('a deletion is not reported as done when the session ended before it', async () => {
   cloud.network.failRequests(ALL_REQUESTS, 'unauthenticated')
 
@@ -81,6 +102,25 @@ describe('an account deleted on another device', () => {
     await when(() => accountStore.signOutReason === 'accountDeleted' && !accountStore.isSignedIn)
 
     expect(await listDishNames(deviceB)).toEqual(['Curry'])
+  })
+
+  describe('while the sign-out cannot be stored', () => {
+    beforeEach(async () => {
+      jest.spyOn(deviceB.services.settingsStorage, 'setItem').mockRejectedValueOnce(new Error('ENOSPC in setItem'))
+      cloud.network.requestNames = []
+      await deviceB.syncStore.syncNow()
+      await waitUntilIdle(deviceB)
+    })
+
+    test('is not requested again before the backoff', () => {
+      expect([cloud.network.countRequests(), deviceB.syncStore.status]).toEqual([1, 'error'])
+    })
+
+    test('signs this device out at the retry', async () => {
+      await deviceB.services.clock.advanceTime(getRetryDelayMs(1))
+
+      expect([accountStore.isSignedIn, accountStore.signOutReason]).toEqual([false, 'accountDeleted'])
+    })
   })
 
   test('is still the reason after a restart', async () => {

@@ -1,7 +1,6 @@
 import fc from 'fast-check'
 
 import { purgeDeletedRecords } from '../../app/database/purge'
-import { CloudError } from '../../app/domain/cloudError'
 import { ALL_REQUESTS } from '../fakes/FakeNetwork'
 import { addDish, editDish } from '../support/builders'
 import { shiftClock, signInDevice, waitUntilIdle } from '../support/syncHelpers'
@@ -60,11 +59,7 @@ export const SYSTEM_STEPS = {
     return device.syncStore.syncNow()
   },
   interruptPull(device, { targetIndex }) {
-    let pageCount = 0
-    device.services.cloud.network.interceptRequests('listChangedRecords', handleRequest => {
-      if (pageCount++ < targetIndex) return handleRequest()
-      throw new CloudError('unreachable', `Injected failure after ${targetIndex} pages`)
-    })
+    device.services.cloud.network.failRequestsAfter('listChangedRecords', targetIndex)
     return device.syncStore.syncNow()
   },
   editDuringPush(device, step) {

@@ -1,7 +1,16 @@
 import { getRecord } from '../../app/database/recordQueries'
+import { CloudError } from '../../app/domain/cloudError'
 import { MEDIA_DIRECTORY } from '../../app/domain/mediaPaths'
+import { PUSH_BATCH_SIZE } from '../../app/sync/RecordPusher'
 import { addDish, createMediaItem, editDish, listDishNames } from '../support/builders'
-import { createSyncedPair, downloadContent, shiftClock, syncDevices } from '../support/syncHelpers'
+import {
+  createSignedOutDevice,
+  createSyncedPair,
+  downloadContent,
+  shiftClock,
+  signInDevice,
+  syncDevices,
+} from '../support/syncHelpers'
 import { createTestDevice } from '../support/testDevice'
 
 const DAY_MS = 86_400_000
@@ -85,6 +94,51 @@ describe('a dish that device A deleted', () => {
     expect(backend.listRecords(uid, 'dishes').map(Object.keys)).toEqual([['id', 'updatedAt', 'deletedAt']])
   })
 
+  describe('when a third device merges a later version, and loses its connection after the first batch', () => {
+    let deviceC, photo
+
+    beforeEach(async () => {
+      await purgeAfter31Days()
+      deviceC = await createSignedOutDevice(backend)
+      shiftClock(deviceC, 32 * DAY_MS)
+      photo = await createMediaItem(deviceC, { content: 'new photo' })
+      for (let index = 0; index < PUSH_BATCH_SIZE; index++) await addDish(deviceC, { id: `0-${index}` })
+      await addDish(deviceC, { id: dish.id, media: [photo] })
+      const { network } = deviceC.services.cloud
+      network.failRequestsAfter('pushRecords', 1)
+      await signInDevice(deviceC, backend)
+      network.clearFaults()
+    })
+
+    test('keeps its photo through the next purge', async () => {
+      await purgeAfter31Days()
+
+      await syncDevices(deviceC, deviceA)
+
+      expect(await downloadContent(deviceA, photo)).toBe('new photo')
+    })
+  })
+
+  test('keeps the photo of a later edit when the photo arrives before the dish and a device purges', async () => {
+    const { network } = deviceB.services.cloud
+    await purgeAfter31Days()
+    shiftClock(deviceB, 32 * DAY_MS)
+    await editDish(deviceB, dish.id, { rating: 5 })
+    let requestCount = 0
+    // The first request is the batch, the second is the dish, and the third is the photo.
+    network.interceptRequests('pushRecords', handleRequest => {
+      if (++requestCount <= 2) throw new CloudError('refused', 'Injected refusal of the dish')
+      return handleRequest()
+    })
+    await deviceB.syncStore.syncNow()
+    await syncDevices(deviceA)
+
+    await deviceA.services.clock.advanceTime(DAY_MS)
+    await syncDevices(deviceA, deviceB, deviceA)
+
+    expect(await downloadContent(deviceA, dish.media[0])).toBe('curry photo')
+  })
+
   describe('after device B added a photo to it', () => {
     let photo
 
@@ -102,6 +156,7 @@ describe('a dish that device A deleted', () => {
       ['a sync', () => syncDevices(deviceB)],
       ['a sign-out', () => deviceB.accountStore.signOut({ shouldKeepCopy: true, shouldSkipChecks: true })],
     ])('loses that photo and its file after 30 days and %s', async (_name, prepareDevice) => {
+      await purgeAfter31Days()
       shiftClock(deviceB, 31 * DAY_MS)
       await prepareDevice()
 

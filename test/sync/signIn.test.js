@@ -1,6 +1,8 @@
+import { ReminderRepository } from '../../app/database/ReminderRepository'
 import { ENTITIES } from '../../app/domain/records'
 import { FakeBackend } from '../fakes/FakeBackend'
 import { addDish, createMediaItem, editDish, listDishNames } from '../support/builders'
+import { addReminder } from '../support/reminderHelpers'
 import {
   createSignedInDevice,
   createSignedOutDevice,
@@ -170,6 +172,29 @@ describe("don't merge", () => {
       await expectLocalDishIntact()
     })
 
+    test("deleting the local dish brings the account's at the next sync", async () => {
+      await syncDevices(otherDevice, device)
+
+      await device.dishRepository.deleteDish(localDish.id)
+      await syncDevices(device)
+
+      const { name, media } = await device.dishRepository.getDish(localDish.id)
+      expect([name, media.length]).toEqual(['In the account', 1])
+    })
+
+    test('deleting the dish after a merge does not pull the account again', async () => {
+      await syncDevices(otherDevice, device)
+      await device.accountStore.mergeDeviceOnlyDishes()
+      await syncDevices(device)
+      const { network } = device.services.cloud
+      const requestCount = network.countRequests('listChangedRecords')
+
+      await device.dishRepository.deleteDish(localDish.id)
+      await syncDevices(device)
+
+      expect(network.countRequests('listChangedRecords')).toBe(requestCount)
+    })
+
     test('merging later brings its newer version and its children', async () => {
       await editDish(otherDevice, localDish.id, { linkUrls: ['https://example.com/account'] })
       await syncDevices(otherDevice, device)
@@ -181,4 +206,17 @@ describe("don't merge", () => {
       expect([name, links.length]).toEqual(['In the account', 2])
     })
   })
+})
+
+test("deleting a device-only reminder brings the account's reminder of the same id", async () => {
+  const { id } = await addReminder(device)
+  await addReminder(otherDevice, { id, time: '07:00' })
+  await syncDevices(otherDevice)
+  await signInDevice(device, backend, { shouldMerge: false })
+  const reminderRepository = new ReminderRepository({ ...device.services, database: device.database })
+
+  await reminderRepository.deleteReminder(id)
+  await syncDevices(device)
+
+  expect(await reminderRepository.listReminders()).toMatchObject([{ id, time: '07:00' }])
 })
