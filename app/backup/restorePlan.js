@@ -48,8 +48,8 @@ function getWriteOptions({ mode, accountId }, record, storedRow) {
 function buildRow(context, entity, record, dishOptions) {
   const storedRow = context.storedRows[entity].get(record.id)
   const { ownerId, isNewEdit } = dishOptions ?? getWriteOptions(context, record, storedRow)
-  if (context.mode === 'replace' && !isNewEdit) return { ...record, ownerId }
-  return { ...record, ownerId, updatedAt: getNextUpdatedAt(isNewEdit ? context.now : record.updatedAt, storedRow) }
+  if (context.mode === 'replace' && !isNewEdit) return { ownerId, ...record }
+  return { ownerId, ...record, updatedAt: getNextUpdatedAt(isNewEdit ? context.now : record.updatedAt, storedRow) }
 }
 
 function setFileState({ availableMediaIds, storedRows }, media) {

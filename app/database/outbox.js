@@ -1,4 +1,8 @@
+import { splitIntoChunks } from '../domain/collections'
 import { ENTITIES } from '../domain/records'
+
+// A restore writes every record of a journal at once.
+const OPERATIONS_PER_STATEMENT = 2_000
 
 const UPSERT_OPERATIONS_SQL = `
   INSERT INTO outbox (entity, entityId, ownerId, dishId)
@@ -12,10 +16,11 @@ const DELETE_OPERATIONS_SQL = `
 
 /** Runs `sql` with `operations` as its JSON parameter, and adds the affected dishes to `session.change`. */
 async function changeOutbox(session, sql, operations) {
-  if (operations.length === 0) return
-  const rows = await session.selectRows(`${sql} RETURNING dishId`, [JSON.stringify(operations)])
-  if (rows.length > 0) session.change.tables.add('outbox')
-  for (const { dishId } of rows) if (dishId !== null) session.change.dishIds.add(dishId)
+  for (const chunk of splitIntoChunks(operations, OPERATIONS_PER_STATEMENT)) {
+    const rows = await session.selectRows(`${sql} RETURNING dishId`, [JSON.stringify(chunk)])
+    if (rows.length > 0) session.change.tables.add('outbox')
+    for (const { dishId } of rows) if (dishId !== null) session.change.dishIds.add(dishId)
+  }
 }
 
 /** Adds or resets the outbox operation of each record that has an `ownerId`, and removes that of any other. */

@@ -43,7 +43,11 @@ export class BackupStore {
 
   start() {
     // The launch does not wait for this. A failure only wastes space, and the next launch repeats the deletion.
-    Promise.allSettled([ARCHIVE_DIRECTORY, STAGING_DIRECTORY].map(path => this.fileStorage.deleteDirectory(path)))
+    Promise.allSettled([
+      this.fileStorage.deleteDirectory(ARCHIVE_DIRECTORY),
+      this.fileStorage.deleteDirectory(STAGING_DIRECTORY),
+      this.restoreFlow.deleteStalePickedFile(),
+    ])
   }
 
   stop() {

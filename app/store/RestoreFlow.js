@@ -4,6 +4,8 @@ import { BackupReader } from '../backup/BackupReader'
 import { BackupRestorer } from '../backup/BackupRestorer'
 import { BackupFlow } from './BackupFlow'
 
+const PICKED_URI_KEY = 'pickedBackupUri'
+
 /**
  * Its phases are `reading`, `syncing`, `restoring` and `committing`. Its own steps are `picking`, `choosing` and
  * `restored`.
@@ -16,7 +18,7 @@ export class RestoreFlow extends BackupFlow {
 
   constructor(dependencies) {
     super(dependencies)
-    const { accountStore, settingsStore, toastStore, documentGateway, fileStorage } = dependencies
+    const { accountStore, settingsStore, toastStore, documentGateway, fileStorage, settingsStorage } = dependencies
     this.backupReader = new BackupReader(dependencies)
     this.backupRestorer = new BackupRestorer({ ...dependencies, backupReader: this.backupReader })
     this.accountStore = accountStore
@@ -24,6 +26,7 @@ export class RestoreFlow extends BackupFlow {
     this.toastStore = toastStore
     this.documentGateway = documentGateway
     this.fileStorage = fileStorage
+    this.settingsStorage = settingsStorage
     makeObservable(this, { restoreCount: observable })
   }
 
@@ -33,6 +36,7 @@ export class RestoreFlow extends BackupFlow {
       const file = await this.documentGateway.pickFile()
       if (!file) return null
       this.#pickedUri = file.uri
+      await this.settingsStorage.setItem(PICKED_URI_KEY, file.uri)
       const onProgress = fraction => this.setProgress('reading', fraction)
       this.#backup = await this.backupReader.readBackup(file.uri, { onProgress, signal })
       return this.#getChoosingStep()
@@ -69,6 +73,12 @@ export class RestoreFlow extends BackupFlow {
     return this.#releaseFile()
   }
 
+  /** Deletes the picked copy that a kill during an earlier launch's restore has left. */
+  async deleteStalePickedFile() {
+    const uri = await this.settingsStorage.getItem(PICKED_URI_KEY)
+    if (uri) await this.fileStorage.deleteTemporaryFile(uri)
+  }
+
   #getChoosingStep() {
     return { name: 'choosing', dishCount: this.#backup.records.dishes.length, exportedAt: this.#backup.exportedAt }
   }
@@ -85,7 +95,7 @@ export class RestoreFlow extends BackupFlow {
     const uri = this.#pickedUri
     this.#pickedUri = null
     this.#backup = null
-    // The copy is in a directory that the system empties, so a failed deletion only delays that.
+    // If the deletion fails, the next launch repeats it.
     if (uri) await Promise.allSettled([this.fileStorage.deleteTemporaryFile(uri)])
   }
 }

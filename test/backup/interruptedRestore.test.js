@@ -10,7 +10,7 @@ import {
 } from '../support/backupHelpers'
 import { addDish, createMediaItem } from '../support/builders'
 import { failEachOperation, interceptOperations, snapshotBeforeEachOperation } from '../support/failureInjection'
-import { createTestDevice, launchDevice } from '../support/testDevice'
+import { createTestDevice, launchDevice, restartDevice } from '../support/testDevice'
 
 let device, flow, backupFile, backupJournal, originalJournal, originalFiles
 
@@ -66,6 +66,15 @@ test('leaves the old or the new journal and no other file, whichever operation t
     const isOrphan = path => !journal.media.some(media => path.includes(media.id))
     expect(listDeviceFiles(relaunchedDevice).filter(isOrphan)).toEqual([])
   }
+})
+
+test('deletes the picked copy at the launch after a kill', async () => {
+  device.services.documentGateway.fileToPick = backupFile
+  await flow.pickBackup()
+
+  await restartDevice(device)
+
+  expect(listDeviceFiles(device)).toEqual(originalFiles)
 })
 
 test.each(['write', 'moveFile'])(

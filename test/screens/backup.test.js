@@ -5,6 +5,7 @@ import { act, screen, waitFor } from '@testing-library/react-native'
 
 import { NOTICE_DISH_COUNT } from '../../app/store/BackupStore'
 import { FakeBackend } from '../fakes/FakeBackend'
+import { ALL_REQUESTS } from '../fakes/FakeNetwork'
 import { addSampleJournal, createBackupFile, readJournal, readMediaContent } from '../support/backupHelpers'
 import { addDish, listDishNames } from '../support/builders'
 import { expectVisibleDishes, pressControl, renderApp } from '../support/renderApp'
@@ -158,6 +159,20 @@ test('says how much more space a backup needs', async () => {
   await pressControl(/^Create backup,/)
 
   expect(await screen.findByText(/needs 15 MB more free space/)).toBeOnTheScreen()
+})
+
+test('says that a backup was created without a sync', async () => {
+  const backend = new FakeBackend()
+  const { services } = await renderApp({
+    createCloud: backend.createCloud,
+    seed: device => signInDevice(device, backend),
+  })
+  await openBackupScreen()
+  services.cloud.network.failRequests(ALL_REQUESTS)
+
+  await pressControl(/^Create backup,/)
+
+  expect(await screen.findByText(/couldn’t sync first/)).toBeOnTheScreen()
 })
 
 test('the Journal’s notice opens Backup', async () => {

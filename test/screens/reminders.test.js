@@ -1,4 +1,4 @@
-import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native'
+import { act, screen, waitFor } from '@testing-library/react-native'
 
 import { FakeNotifier } from '../fakes/FakeNotifier'
 import { listDishNames } from '../support/builders'
