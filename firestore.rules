@@ -16,8 +16,13 @@ service cloud.firestore {
       return value is string && value.matches('[A-Za-z0-9-]{1,64}');
     }
 
+    // The bound is JavaScript's greatest safe integer.
+    function isNonNegativeNumber(value) {
+      return value is number && value >= 0 && value <= 9007199254740991;
+    }
+
     function isNonNegativeInteger(value) {
-      return value is int && value >= 0;
+      return value is int && isNonNegativeNumber(value);
     }
 
     // Milliseconds since the epoch, up to 9999-12-31.
@@ -29,8 +34,26 @@ service cloud.firestore {
       return value is string && value.size() <= maxLength;
     }
 
+    // Here and in isHttpUrl, \s\x0B\p{Z}\x{FEFF} is JavaScript's white space. That of the rules is only ASCII.
     function isName(value, maxLength) {
-      return isText(value, maxLength) && value.trim().size() > 0;
+      return isText(value, maxLength) && !value.matches('[\\s\\x0B\\p{Z}\\x{FEFF}]*');
+    }
+
+    // The app also parses the URL, which rules cannot. A pull leaves out a link that fails to parse.
+    function isHttpUrl(value) {
+      return isText(value, 2048)
+        && value.matches('(?is)https?://[^/?#].*')
+        && value.matches('[^\\s\\x0B\\p{Z}\\x{FEFF}]*');
+    }
+
+    function isLeapYear(year) {
+      return year % 4 == 0 && (year % 100 != 0 || year % 400 == 0);
+    }
+
+    function isCalendarDate(value) {
+      return value.matches('[0-9]{4}-(0[1-9]|1[0-2])-(0[1-9]|[12][0-9]|3[01])')
+        && !value.matches('.*-(02-30|(02|04|06|09|11)-31)')
+        && (!value.matches('.*-02-29') || isLeapYear(int(value[0:4])));
     }
 
     // Reading an absent field denies the request, so each field that a rule checks is also required.
@@ -68,7 +91,7 @@ service cloud.firestore {
     function isDish(data) {
       return hasOnlyContent(data, ['name', 'cookedOn', 'rating', 'notes', 'createdAt'])
         && isName(data.name, 120)
-        && data.cookedOn.matches('[0-9]{4}-(0[1-9]|1[0-2])-(0[1-9]|[12][0-9]|3[01])')
+        && isCalendarDate(data.cookedOn)
         && isNonNegativeInteger(data.rating)
         && data.rating <= 5
         && isText(data.notes, 20000)
@@ -84,8 +107,7 @@ service cloud.firestore {
     function isDishLink(data) {
       return hasOnlyContent(data, ['dishId', 'url', 'position'])
         && isId(data.dishId)
-        && isText(data.url, 2048)
-        && data.url.matches('(?i)https?://\\S+')
+        && isHttpUrl(data.url)
         && isNonNegativeInteger(data.position);
     }
 
@@ -95,7 +117,7 @@ service cloud.firestore {
         && data.kind in ['photo', 'video']
         && isNonNegativeInteger(data.width)
         && isNonNegativeInteger(data.height)
-        && (data.durationSec == null || (data.durationSec is number && data.durationSec >= 0))
+        && (data.durationSec == null || isNonNegativeNumber(data.durationSec))
         && isNonNegativeInteger(data.bytes)
         && isNonNegativeInteger(data.position)
         && isTimestamp(data.createdAt);

@@ -57,7 +57,7 @@ export const RECORD_SCHEMAS = {
     kind: z.enum(['photo', 'video']),
     width: nonNegativeInteger,
     height: nonNegativeInteger,
-    durationSec: z.number().min(0).nullable().default(null),
+    durationSec: z.number().min(0).max(Number.MAX_SAFE_INTEGER).nullable().default(null),
     bytes: nonNegativeInteger,
     position: nonNegativeInteger,
     createdAt: timestamp,

@@ -1,4 +1,6 @@
+import { MAX_NOTES_LENGTH } from '../../app/domain/limits'
 import { ENTITIES } from '../../app/domain/records'
+import { PUSH_BATCH_SIZE } from '../../app/sync/RecordPusher'
 import {
   buildItem,
   buildRecord,
@@ -76,6 +78,19 @@ export function describeRecordStoreContract(createSignedInCloud) {
       const { results } = await pushItems(cloud, buildDishItems(dishIds))
 
       expect(results.map(result => result.isWritten)).toEqual(dishIds.map(id => !storedIds.includes(id)))
+    })
+
+    test.each([
+      ['the longest dishes', 'dishes', { notes: 'あ'.repeat(MAX_NOTES_LENGTH) }],
+      ['the records with the most fields', 'media', {}],
+    ])('accepts a full batch of %s', async (_description, entity, overrides) => {
+      const items = Array.from({ length: PUSH_BATCH_SIZE }, (_, index) =>
+        buildItem(entity, { ...overrides, id: `record-${index}` }),
+      )
+
+      await pushItems(cloud, items)
+
+      expect(await pullRecords(cloud, entity)).toHaveLength(PUSH_BATCH_SIZE)
     })
 
     test.each([
