@@ -15,19 +15,22 @@ const KEEP_ALIVE_COMMAND = `node -e "fs.writeFileSync('${READY_FILE_NAME}', '');
 const CLI_ENVIRONMENT = {
   METADATA_SERVER_DETECTION: 'none',
   NO_UPDATE_NOTIFIER: '1',
+  // The CLI would wait up to 10 seconds for `npm show firebase-functions`.
+  npm_config_offline: 'true',
   // By default the CLI lists the functions through a server on a random port, and allows it 10 seconds.
   FIREBASE_FUNCTIONS_DISCOVERY_OUTPUT_PATH: 'true',
   FUNCTIONS_DISCOVERY_TIMEOUT: '120',
 }
 
 function canRunCommand(command, commandArguments) {
-  return spawnSync(command, commandArguments, { env: { ...process.env, ...CLI_ENVIRONMENT } }).status === 0
+  return spawnSync(command, commandArguments).status === 0
 }
 
 /** Returns the name of a program that the emulators need and that is not on PATH, or `null`. */
 function findMissingProgram() {
   if (!canRunCommand('java', ['-version'])) return 'Java'
-  return canRunCommand('firebase', ['--version']) ? null : 'the Firebase CLI'
+  // `firebase --version` would send a request and write firebase-debug.log to the current directory.
+  return canRunCommand('sh', ['-c', 'command -v firebase']) ? null : 'the Firebase CLI'
 }
 
 /** Returns the `emulators` section of firebase.json with `portOffset` added to every port. */

@@ -46,7 +46,7 @@ test('acceptance: offline creation shows pending 1, and is synced with its photo
   await when(() => device.syncStore.status === 'pending')
   expect(device.syncStore.pendingCount).toBe(1)
 
-  await Promise.all([setOnline(device, true), when(() => device.syncStore.status === 'synced', { timeout: 30_000 })])
+  await Promise.all([setOnline(device, true), when(() => device.syncStore.status === 'synced')])
 
   expect(await device.dishRepository.getDish(dish.id)).toMatchObject({ media: [{ uploadState: 'uploaded' }] })
   expect(await listObjectNames(device.accountStore.accountId)).toEqual([`${photo.id}.full`, `${photo.id}.thumbnail`])
