@@ -16,7 +16,12 @@ function createCloud() {
     emulatorHost: process.env.EXPO_PUBLIC_FIREBASE_EMULATOR_HOST,
   }
   if (!settings.projectId || !settings.apiKey) return null
-  return createFirebaseCloud({ settings, persistence: getReactNativePersistence(AsyncStorage), fileTransfer })
+  return createFirebaseCloud({
+    settings,
+    persistence: getReactNativePersistence(AsyncStorage),
+    settingsStorage: AsyncStorage,
+    fileTransfer,
+  })
 }
 
 SplashScreen.preventAutoHideAsync()

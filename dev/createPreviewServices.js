@@ -31,6 +31,11 @@ export async function createPreviewServices({ arePermissionsDenied }) {
       openSettings: async () => systemSettings.open(),
     },
     Pager,
-    cloud: createFirebaseCloud({ settings: DEV_BACKEND_SETTINGS, persistence: browserLocalPersistence, fileTransfer }),
+    cloud: createFirebaseCloud({
+      settings: DEV_BACKEND_SETTINGS,
+      persistence: browserLocalPersistence,
+      settingsStorage: systemServices.settingsStorage,
+      fileTransfer,
+    }),
   }
 }

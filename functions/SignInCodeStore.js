@@ -1,5 +1,6 @@
-const { createHmac, randomInt } = require('node:crypto')
+const { randomInt } = require('node:crypto')
 
+const { computeKeyedHash } = require('./computeKeyedHash')
 const { DAY_MS, HOUR_MS, MINUTE_MS } = require('./durations')
 const { createSignInError } = require('./signInRequests')
 
@@ -36,14 +37,14 @@ class SignInCodeStore {
   async issueCode(email, callerAddress) {
     const code = String(randomInt(1_000_000)).padStart(6, '0')
     const codeReference = this.#getCodeReference(email)
-    const callerReference = this.callerCollection.doc(this.#computeHash(callerAddress))
+    const callerReference = this.callerCollection.doc(computeKeyedHash(this.hashKey, callerAddress))
     await this.firestore.runTransaction(async transaction => {
       const [codeSnapshot, callerSnapshot] = await transaction.getAll(codeReference, callerReference)
       const now = Date.now()
       transaction.set(callerReference, countRequest(callerSnapshot, CALLER_RATE_LIMITS, now))
       transaction.set(codeReference, {
         ...countRequest(codeSnapshot, EMAIL_RATE_LIMITS, now),
-        codeHash: this.#computeHash(email, code),
+        codeHash: computeKeyedHash(this.hashKey, email, code),
         codeExpiresAt: now + CODE_LIFETIME_MINUTES * MINUTE_MS,
         failedAttemptCount: 0,
       })
@@ -59,7 +60,7 @@ class SignInCodeStore {
       const { codeHash, codeExpiresAt, failedAttemptCount } = (await transaction.get(reference)).data() ?? {}
       const isUsable = codeHash && Date.now() < codeExpiresAt && failedAttemptCount < MAX_FAILED_ATTEMPT_COUNT
       if (!isUsable) return 'expiredCode'
-      if (codeHash !== this.#computeHash(email, code)) {
+      if (codeHash !== computeKeyedHash(this.hashKey, email, code)) {
         transaction.update(reference, { failedAttemptCount: failedAttemptCount + 1 })
         return 'invalidCode'
       }
@@ -93,11 +94,7 @@ class SignInCodeStore {
   }
 
   #getCodeReference(email) {
-    return this.codeCollection.doc(this.#computeHash(email))
-  }
-
-  #computeHash(...values) {
-    return createHmac('sha256', this.hashKey).update(JSON.stringify(values)).digest('hex')
+    return this.codeCollection.doc(computeKeyedHash(this.hashKey, email))
   }
 }
 

@@ -1,17 +1,7 @@
-const { HttpsError } = require('firebase-functions/https')
-const { z } = require('zod')
-
+const { authenticateRequest } = require('./authenticateRequest')
 const { DAY_MS } = require('./durations')
+const { forEachIndependently } = require('./independentTasks')
 const { getAccountPrefix } = require('./objectKeys')
-
-const INVALID_TOKEN_CODES = [
-  'auth/argument-error',
-  'auth/id-token-expired',
-  'auth/id-token-revoked',
-  'auth/user-disabled',
-  'auth/user-not-found',
-]
-const uidSchema = z.string().regex(/^[A-Za-z0-9]{1,128}$/)
 
 function getDeletionCollection({ firestore }) {
   return firestore.collection('accountDeletions')
@@ -27,25 +17,17 @@ async function hasDeletionStarted(context, uid) {
   return snapshot.exists
 }
 
-/** Resolves to the uid of the request's ID token, or to `null` unless it is a valid token from a sign-in by code. */
-async function authenticateRequest({ auth }, httpRequest) {
-  const idToken = httpRequest.get('Authorization')?.match(/^Bearer (.+)$/)?.[1]
-  if (!idToken) return null
-  try {
-    const claims = await auth.verifyIdToken(idToken, /* checkRevoked */ true)
-    return claims.firebase.sign_in_provider === 'custom' ? claims.uid : null
-  } catch (error) {
-    if (INVALID_TOKEN_CODES.includes(error.code)) return null
-    throw error
-  }
+async function isAccountDeleted(context, uid) {
+  const user = await context.auth.getUser(uid).catch(ignoreMissingUser)
+  return user === null || hasDeletionStarted(context, uid)
 }
 
-/** Idempotent. The `accountDeletions` document comes first, so that no device writes behind the deletion. */
-async function deleteAccount(context, uid) {
+/** From here on the rules and functions refuse `uid`, and the purge finishes the deletion if nothing else does. */
+async function startDeletion(context, uid) {
   await getDeletionCollection(context).doc(uid).set({ requestedAt: Date.now() })
-  await deleteAccountData(context, uid)
 }
 
+/** Idempotent, so a run that timed out is continued by the next one. */
 async function deleteAccountData({ auth, firestore, storage, signInCodeStore }, uid) {
   await storage.deletePrefix(getAccountPrefix(uid))
   await firestore.recursiveDelete(firestore.collection('users').doc(uid))
@@ -60,39 +42,29 @@ async function findOrCreateUser(context, email) {
   const user = await context.auth.getUserByEmail(email).catch(ignoreMissingUser)
   if (user?.emailVerified && !(await hasDeletionStarted(context, user.uid))) return user
   // Anyone may have registered an unverified address. A new uid leaves their password and tokens without access.
-  if (user) await deleteAccount(context, user.uid)
+  // The old uid's data is left to the purge, because deleting it can take longer than a sign-in may.
+  if (user) {
+    await startDeletion(context, user.uid)
+    await context.auth.deleteUser(user.uid).catch(ignoreMissingUser)
+  }
   return context.auth.createUser({ email, emailVerified: true })
 }
 
-async function deleteOwnAccount(context, request) {
+async function deleteAccount(context, request) {
   // `request.auth` is not checked for revocation.
   const uid = await authenticateRequest(context, request.rawRequest)
-  if (!uid) throw new HttpsError('unauthenticated', 'The ID token is missing, expired or revoked')
-  await deleteAccount(context, uid)
+  await startDeletion(context, uid)
+  await deleteAccountData(context, uid)
 }
 
-/** Needs no ID token, because a deleted account's devices have none. A uid is random, and only they know it. */
-async function getAccountStatus(context, request) {
-  const { success, data: uid } = uidSchema.safeParse(request.data?.uid)
-  if (!success) throw new HttpsError('invalid-argument', 'Expected uid to be 1 to 128 letters and digits')
-  const user = await context.auth.getUser(uid).catch(ignoreMissingUser)
-  return { isDeleted: user === null || (await hasDeletionStarted(context, uid)) }
-}
-
-/** Repeats each day-old deletion, which may have been interrupted or raced by an upload, then removes its document. */
+/** Repeats each deletion, which may have been interrupted or raced by an upload, and removes its day-old document. */
 async function finishAccountDeletions(context) {
-  const dueQuery = getDeletionCollection(context).where('requestedAt', '<=', Date.now() - DAY_MS)
-  for (const snapshot of (await dueQuery.get()).docs) {
+  const { docs } = await getDeletionCollection(context).get()
+  await forEachIndependently(docs, async snapshot => {
+    const isExpired = snapshot.get('requestedAt') <= Date.now() - DAY_MS
     await deleteAccountData(context, snapshot.id)
-    await snapshot.ref.delete()
-  }
+    if (isExpired) await snapshot.ref.delete()
+  })
 }
 
-module.exports = {
-  authenticateRequest,
-  deleteOwnAccount,
-  findOrCreateUser,
-  finishAccountDeletions,
-  getAccountStatus,
-  hasDeletionStarted,
-}
+module.exports = { deleteAccount, findOrCreateUser, finishAccountDeletions, hasDeletionStarted, isAccountDeleted }

@@ -4,7 +4,8 @@ const { getFirestore } = require('firebase-admin/firestore')
 const { onCall, onRequest } = require('firebase-functions/https')
 const { onSchedule } = require('firebase-functions/scheduler')
 
-const { deleteOwnAccount, getAccountStatus } = require('./accounts')
+const { deleteAccount } = require('./accounts')
+const { getAccountStatus } = require('./accountStatus')
 const { handleMediaRequest } = require('./media')
 const { purgeExpiredData } = require('./purge')
 const { requestSignInCode, verifySignInCode } = require('./signIn')
@@ -38,7 +39,7 @@ function createFunctions({ createServices, secrets = [] }) {
     const { mailer, storage, signInHashKey } = createServices()
     const firestore = getFirestore(app)
     const signInCodeStore = new SignInCodeStore(firestore, signInHashKey)
-    return { auth: getAuth(app), firestore, mailer, storage, signInCodeStore }
+    return { auth: getAuth(app), firestore, mailer, storage, signInCodeStore, signInHashKey }
   }
 
   function bindContext(handler) {
@@ -53,7 +54,7 @@ function createFunctions({ createServices, secrets = [] }) {
     requestSignInCode: onCall(options, bindContext(requestSignInCode)),
     verifySignInCode: onCall(options, bindContext(verifySignInCode)),
     getAccountStatus: onCall(options, bindContext(getAccountStatus)),
-    deleteAccount: onCall({ ...options, timeoutSeconds: 540 }, bindContext(deleteOwnAccount)),
+    deleteAccount: onCall({ ...options, timeoutSeconds: 540 }, bindContext(deleteAccount)),
     // Each concurrent request holds a whole file in memory.
     media: onRequest(
       { ...options, memory: '1GiB', concurrency: 8, timeoutSeconds: 540 },

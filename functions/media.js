@@ -1,4 +1,7 @@
-const { authenticateRequest, hasDeletionStarted } = require('./accounts')
+const { HttpsError } = require('firebase-functions/https')
+
+const { hasDeletionStarted } = require('./accounts')
+const { authenticateRequest } = require('./authenticateRequest')
 const { getObjectKey, isMediaKey } = require('./objectKeys')
 
 const MAX_FILE_BYTES = 30_000_000
@@ -31,12 +34,8 @@ async function deleteFile({ storage, objectKey, response }) {
 
 const METHOD_HANDLERS = { PUT: receiveFile, GET: sendFile, DELETE: deleteFile }
 
-/** Serves `/<mediaKey>` from the files of the ID token's account. */
-async function handleMediaRequest(context, request, response) {
-  // A deleted photo must not survive in the phone's HTTP cache.
-  response.set('Cache-Control', 'no-store')
+async function routeRequest(context, request, response) {
   const uid = await authenticateRequest(context, request)
-  if (!uid) return sendError(response, 401, 'The ID token is missing, expired or revoked')
   if (await hasDeletionStarted(context, uid)) return sendError(response, 401, 'The account was deleted')
 
   const mediaKey = request.path.slice(1)
@@ -44,6 +43,18 @@ async function handleMediaRequest(context, request, response) {
   const handleMethod = METHOD_HANDLERS[request.method]
   if (!handleMethod) return sendError(response, 405, `Expected PUT, GET or DELETE, received ${request.method}`)
   await handleMethod({ storage: context.storage, objectKey: getObjectKey(uid, mediaKey), request, response })
+}
+
+/** Serves `/<mediaKey>` from the files of the ID token's account. */
+async function handleMediaRequest(context, request, response) {
+  // A deleted photo must not survive in the phone's HTTP cache.
+  response.set('Cache-Control', 'no-store')
+  try {
+    await routeRequest(context, request, response)
+  } catch (error) {
+    if (!(error instanceof HttpsError)) throw error
+    sendError(response, error.httpErrorCode.status, error.message)
+  }
 }
 
 module.exports = { handleMediaRequest }

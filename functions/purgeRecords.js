@@ -3,6 +3,7 @@
 const { FieldValue } = require('firebase-admin/firestore')
 
 const { DAY_MS } = require('./durations')
+const { forEachIndependently, waitForAll } = require('./independentTasks')
 const { getMediaObjectKeys } = require('./objectKeys')
 
 const RETENTION_MS = 30 * DAY_MS
@@ -76,22 +77,34 @@ function purgeAccountDocuments({ firestore, storage }, { uid, references, cutoff
   })
 }
 
-async function purgeEntity(context, entity, cutoffDate) {
-  const dueQuery = context.firestore.collectionGroup(entity).where('receivedAt', '<=', cutoffDate)
-  let page
-  do {
-    page = await dueQuery.select().limit(PAGE_SIZE).get()
-    for (const uid of new Set(page.docs.map(getUid))) {
-      const references = page.docs.filter(snapshot => getUid(snapshot) === uid).map(snapshot => snapshot.ref)
-      await purgeAccountDocuments(context, { uid, references, cutoffDate })
+/** Yields the due documents page by page. The cursor passes those whose purge failed, which stay due. */
+async function* listDuePages(firestore, cutoffDate) {
+  for (const entity of ENTITIES) {
+    const dueQuery = firestore.collectionGroup(entity).where('receivedAt', '<=', cutoffDate)
+    const pageQuery = dueQuery.orderBy('receivedAt').select('receivedAt').limit(PAGE_SIZE)
+    let page = await pageQuery.get()
+    while (!page.empty) {
+      yield page.docs
+      page = await pageQuery.startAfter(page.docs.at(-1)).get()
     }
-  } while (page.size === PAGE_SIZE)
+  }
+}
+
+function purgePage(context, snapshots, cutoffDate) {
+  const uids = [...new Set(snapshots.map(getUid))]
+  return waitForAll(
+    uids.map(uid => {
+      const references = snapshots.filter(snapshot => getUid(snapshot) === uid).map(snapshot => snapshot.ref)
+      return purgeAccountDocuments(context, { uid, references, cutoffDate })
+    }),
+  )
 }
 
 /** Shrinks deleted records and orphans to tombstones, and deletes their files, 30 days after the server got them. */
-async function purgeRecords(context) {
+function purgeRecords(context) {
   const cutoffDate = new Date(Date.now() - RETENTION_MS)
-  for (const entity of ENTITIES) await purgeEntity(context, entity, cutoffDate)
+  const pages = listDuePages(context.firestore, cutoffDate)
+  return forEachIndependently(pages, snapshots => purgePage(context, snapshots, cutoffDate))
 }
 
 module.exports = { purgeRecords }

@@ -1,4 +1,5 @@
 const { findOrCreateUser } = require('./accounts')
+const { createStatusToken } = require('./accountStatus')
 const { buildSignInMail } = require('./signInMail')
 const { createSignInError, getCallerAddress, parseCode, parseEmail } = require('./signInRequests')
 
@@ -18,7 +19,7 @@ async function verifySignInCode(context, request) {
   const email = parseEmail(request)
   await context.signInCodeStore.consumeCode(email, parseCode(request))
   const { uid } = await findOrCreateUser(context, email)
-  return { customToken: await context.auth.createCustomToken(uid) }
+  return { customToken: await context.auth.createCustomToken(uid), statusToken: createStatusToken(context, uid) }
 }
 
 module.exports = { requestSignInCode, verifySignInCode }

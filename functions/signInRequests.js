@@ -33,12 +33,18 @@ function parseCode(request) {
   return data
 }
 
+function getIpv6Prefix(address) {
+  const [leadingGroups, trailingGroups = []] = address.split('::').map(part => part.split(':').filter(Boolean))
+  const omittedGroups = Array.from({ length: 8 - leadingGroups.length - trailingGroups.length }, () => '0')
+  return [...leadingGroups, ...omittedGroups, ...trailingGroups].slice(0, 4).join(':')
+}
+
 /** Returns the caller's IPv4 address, or the /64 prefix of its IPv6 address, all of which one subscriber holds. */
 function getCallerAddress(request) {
   // Google's front end appends the address that it saw. Earlier entries are the caller's own claim.
   const forwardedAddresses = request.rawRequest.get('X-Forwarded-For') ?? ''
   const address = forwardedAddresses.split(',').at(-1).trim()
-  return address.split(':').slice(0, 4).join(':')
+  return address.includes('.') ? address : getIpv6Prefix(address)
 }
 
 module.exports = { createSignInError, getCallerAddress, parseCode, parseEmail }

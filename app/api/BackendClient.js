@@ -3,12 +3,15 @@ import { httpsCallableFromURL } from 'firebase/functions'
 import { CloudError } from '../domain/cloudError'
 import { toCloudError } from './errorMapping'
 
+const STATUS_TOKEN_KEY = 'accountStatusToken'
+
 /** Gives every request its timeout, its session check and its `CloudError`. */
 export class BackendClient {
-  constructor({ auth, functions, functionsUrl, timeouts }) {
+  constructor({ auth, functions, functionsUrl, settingsStorage, timeouts }) {
     this.auth = auth
     this.functions = functions
     this.functionsUrl = functionsUrl
+    this.settingsStorage = settingsStorage
     this.timeouts = timeouts
   }
 
@@ -40,9 +43,7 @@ export class BackendClient {
 
   /** Like `runRequest`, but calls `sendRequest({ idToken, signal })`, and only while a user is signed in. */
   async runUserRequest(sendRequest, options) {
-    await this.runRequest(() => this.auth.authStateReady(), { signal: options?.signal })
-    const user = this.auth.currentUser
-    if (!user) throw new CloudError('unauthenticated', 'No user is signed in')
+    const user = await this.getSignedInUser(options?.signal)
     try {
       return await this.#runWithIdToken(user, sendRequest, options)
     } catch (error) {
@@ -55,6 +56,13 @@ export class BackendClient {
     }
   }
 
+  /** Waits until the stored session is loaded. */
+  async getSignedInUser(signal) {
+    await this.runRequest(() => this.auth.authStateReady(), { signal })
+    if (!this.auth.currentUser) throw new CloudError('unauthenticated', 'No user is signed in')
+    return this.auth.currentUser
+  }
+
   /** Resolves to the reply of the callable function `name`. */
   async callFunction(name, data, { timeoutMs = this.timeouts.requestMs } = {}) {
     const callable = httpsCallableFromURL(this.functions, `${this.functionsUrl}/${name}`, { timeout: timeoutMs })
@@ -63,8 +71,14 @@ export class BackendClient {
     return reply.data
   }
 
+  /** The status token proves a past sign-in to `getAccountStatus`, and grants nothing else. It outlives the session. */
+  saveStatusToken(statusToken) {
+    return this.settingsStorage.setItem(STATUS_TOKEN_KEY, statusToken)
+  }
+
   async isAccountDeleted(uid) {
-    const { isDeleted } = await this.callFunction('getAccountStatus', { uid })
+    const statusToken = await this.settingsStorage.getItem(STATUS_TOKEN_KEY)
+    const { isDeleted } = await this.callFunction('getAccountStatus', { uid, statusToken })
     return isDeleted
   }
 

@@ -21,7 +21,8 @@ export class FirebaseAuth {
   }
 
   async signInWithCode({ email, code }) {
-    const { customToken } = await this.client.callFunction('verifySignInCode', { email, code })
+    const { customToken, statusToken } = await this.client.callFunction('verifySignInCode', { email, code })
+    await this.client.saveStatusToken(statusToken)
     const { user } = await this.client.runRequest(() => signInWithCustomToken(this.auth, customToken))
     return toUser(user)
   }
@@ -31,12 +32,16 @@ export class FirebaseAuth {
   }
 
   async deleteAccount() {
+    const { uid } = await this.client.getSignedInUser()
     const options = { timeoutMs: this.timeouts.accountDeletionMs }
     try {
       await this.client.runUserRequest(() => this.client.callFunction('deleteAccount', null, options), options)
     } catch (error) {
-      // The account is already deleted if an earlier reply was lost, or if another device was first.
-      if (error.code !== 'accountDeleted') throw error
+      // Another device or an earlier call was first.
+      if (error.code === 'accountDeleted') return
+      // The deletion of a large account outlasts the timeout. Once it has started, the server finishes it alone.
+      if (error.code === 'unreachable' && (await this.isAccountDeleted(uid))) return
+      throw error
     }
   }
 

@@ -19,12 +19,20 @@ const DEFAULT_TIMEOUTS = { requestMs: 30_000, accountDeletionMs: 120_000, transf
  * @param {{ projectId: string, apiKey: string, emulatorHost?: string, emulatorPorts?: object }} options.settings With
  *   `emulatorHost`, every request goes to the emulators on that host.
  * @param {import('firebase/auth').Persistence} options.persistence Where the session is stored.
+ * @param {import('../services/deviceServices').SettingsStorage} options.settingsStorage
  * @param {import('../services/cloudServices').FileTransfer} options.fileTransfer
  * @param {string} [options.appName] Distinguishes instances in one process. It is part of the stored session's key.
  * @param {typeof DEFAULT_TIMEOUTS} [options.timeouts]
  * @returns {import('../services/cloudServices').Cloud}
  */
-export function createFirebaseCloud({ settings, persistence, fileTransfer, appName, timeouts = DEFAULT_TIMEOUTS }) {
+export function createFirebaseCloud({
+  settings,
+  persistence,
+  settingsStorage,
+  fileTransfer,
+  appName,
+  timeouts = DEFAULT_TIMEOUTS,
+}) {
   const { projectId, apiKey, emulatorHost, emulatorPorts = DEFAULT_EMULATOR_PORTS } = settings
   const app = initializeApp({ projectId, apiKey }, appName)
   const auth = initializeAuth(app, { persistence })
@@ -43,7 +51,7 @@ export function createFirebaseCloud({ settings, persistence, fileTransfer, appNa
     ? `http://${emulatorHost}:${emulatorPorts.functions}/${projectId}/${FUNCTIONS_REGION}`
     : `https://${FUNCTIONS_REGION}-${projectId}.cloudfunctions.net`
 
-  const client = new BackendClient({ auth, functions: getFunctions(app), functionsUrl, timeouts })
+  const client = new BackendClient({ auth, functions: getFunctions(app), functionsUrl, settingsStorage, timeouts })
   return {
     auth: new FirebaseAuth({ auth, client, timeouts }),
     recordStore: new FirestoreRecordStore({ firestore, restApi: { firestoreUrl, projectId }, client }),

@@ -15,8 +15,10 @@
  * @property {(request: { email: string, language: 'en' | 'ja' }) => Promise<void>} requestSignInCode
  * @property {(request: { email: string, code: string }) => Promise<User>} signInWithCode
  * @property {() => Promise<void>} signOut Works offline.
- * @property {() => Promise<void>} deleteAccount Deletes the cloud data and the Auth user. The caller then signs out.
- * @property {(uid: string) => Promise<boolean>} isAccountDeleted Tells why a session ended by itself. Needs no session.
+ * @property {() => Promise<void>} deleteAccount Deletes the cloud data and the Auth user, which the server may finish
+ *   after this resolves. The caller then signs out.
+ * @property {(uid: string) => Promise<boolean>} isAccountDeleted Tells why a session ended by itself. Needs no session,
+ *   and is `false` for any uid but the one that last signed in on this device.
  *
  * @typedef {{ uid: string, email: string }} User
  */

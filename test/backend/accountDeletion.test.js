@@ -1,4 +1,5 @@
 import { ENTITIES } from '../../app/domain/records'
+import { purgeExpiredData } from '../../functions'
 import { HOUR_MS } from '../../functions/durations'
 import {
   buildItem,
@@ -11,7 +12,7 @@ import {
 } from '../contracts/cloudHelpers'
 import { listObjectNames, putObject } from './servers/s3Server'
 import { adminAuth, listDocumentPaths, markAccountDeleted } from './support/admin'
-import { createSignedInCloud, restartCloud, revokeSessions, waitForStoredUser } from './support/clients'
+import { createCloud, createSignedInCloud, restartCloud, revokeSessions, waitForStoredUser } from './support/clients'
 
 afterEach(() => jest.restoreAllMocks())
 
@@ -79,14 +80,53 @@ test('is finished by a retry after an interruption', async () => {
   expect(await listObjectNames(uid)).toEqual([])
 })
 
-test('is finished by a sign-in after an interruption, which starts an empty account', async () => {
+test('lets the address start an empty account after an interruption', async () => {
   const { uid, email } = await createAccountWithData()
   await markAccountDeleted(uid)
 
   const newCloud = await createSignedInCloud(email)
 
   expect(await pullRecords(newCloud, 'dishes')).toEqual([])
+})
+
+test('is finished by the purge after a new sign-in, which keeps its account', async () => {
+  const { uid, email } = await createAccountWithData()
+  await markAccountDeleted(uid)
+  const newCloud = await createSignedInCloud(email)
+
+  await purgeExpiredData.run({})
+
   expect(await listObjectNames(uid)).toEqual([])
+  expect(await adminAuth.getUserByEmail(email)).toMatchObject({ uid: newCloud.uid })
+})
+
+test('counts as done when its request fails after the deletion has started', async () => {
+  const { auth, uid } = await createSignedInCloud()
+  await markAccountDeleted(uid)
+  jest.spyOn(globalThis, 'fetch').mockRejectedValueOnce(new TypeError('fetch failed'))
+
+  await expect(auth.deleteAccount()).resolves.toBeUndefined()
+})
+
+test('fails when its request does not reach the server', async () => {
+  const { auth } = await createSignedInCloud()
+  jest.spyOn(globalThis, 'fetch').mockRejectedValueOnce(new TypeError('fetch failed'))
+
+  await expectCloudError(auth.deleteAccount(), 'unreachable')
+})
+
+test.each([
+  ['never signed in', createCloud],
+  ['signed in to another account', createSignedInCloud],
+])('cannot be told from an existing account by a device that %s', async (_, createOtherCloud) => {
+  const existingAccount = await createSignedInCloud()
+  const deletedAccount = await createSignedInCloud()
+  await deletedAccount.auth.deleteAccount()
+
+  const { auth } = await createOtherCloud()
+
+  expect(await auth.isAccountDeleted(deletedAccount.uid)).toBe(false)
+  expect(await auth.isAccountDeleted(existingAccount.uid)).toBe(false)
 })
 
 test('is reported to a device whose token refresh finds the user gone', async () => {

@@ -26,11 +26,12 @@ async function expectStatusOfEveryMethod(request, expectedStatus) {
   }
 }
 
-test.each([
-  ['missing', null],
-  ['malformed', 'not-a-token'],
-])('refuses a %s token', async (_, token) => {
-  await expectStatusOfEveryMethod({ token }, 401)
+test('refuses a missing token', async () => {
+  await expectStatusOfEveryMethod({ token: null }, 401)
+})
+
+test('refuses a token that it cannot verify, with a status that ends no session', async () => {
+  await expectStatusOfEveryMethod({ token: 'not-a-token' }, 403)
 })
 
 test('refuses a revoked token, which the client reports as unauthenticated', async () => {

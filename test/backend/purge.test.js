@@ -2,6 +2,7 @@ import { DISH_CHILD_ENTITIES, ENTITIES } from '../../app/domain/records'
 import firestoreIndexes from '../../firestore.indexes.json'
 import { purgeExpiredData } from '../../functions'
 import { DAY_MS, HOUR_MS } from '../../functions/durations'
+import { S3Storage } from '../../functions/S3Storage'
 import {
   buildItem,
   buildRecord,
@@ -191,12 +192,69 @@ describe('account deletions', () => {
     await expect(adminAuth.getUser(cloud.uid)).rejects.toMatchObject({ code: 'auth/user-not-found' })
   })
 
+  test('are finished by the first run after an interruption', async () => {
+    await markAccountDeleted(cloud.uid)
+
+    await purgeExpiredData.run({})
+
+    expect(await listObjectNames(cloud.uid)).toEqual([])
+  })
+
   test('keep their document during the first day', async () => {
     await markAccountDeleted(cloud.uid, Date.now() - 23 * HOUR_MS)
 
     await purgeExpiredData.run({})
 
     expect(await listDocumentPaths()).toContain(`accountDeletions/${cloud.uid}`)
+  })
+})
+
+describe("when one account's files cannot be deleted", () => {
+  let failingCloud
+  let otherCloud
+
+  beforeEach(async () => {
+    const secondCloud = await createSignedInCloud()
+    for (const key of MEDIA_KEYS) await uploadContent(secondCloud, key)
+    // Account deletions run in the order of their uids, and the failure has to come first.
+    failingCloud = cloud.uid < secondCloud.uid ? cloud : secondCloud
+    otherCloud = failingCloud === cloud ? secondCloud : cloud
+    const { deleteObject } = S3Storage.prototype
+    jest.spyOn(S3Storage.prototype, 'deleteObject').mockImplementation(async function (key) {
+      if (key.includes(failingCloud.uid)) throw new Error('AccessDenied')
+      await deleteObject.call(this, key)
+    })
+  })
+
+  afterEach(() => jest.restoreAllMocks())
+
+  test("other accounts' records are purged", async () => {
+    for (const accountCloud of [failingCloud, otherCloud]) await pushItems(accountCloud, [buildItem('media', DELETION)])
+
+    await expect(runPurgeAfterDays(30)).rejects.toThrow('AccessDenied')
+
+    expect(await listObjectNames(otherCloud.uid)).toEqual([])
+  })
+
+  test('other account deletions are finished', async () => {
+    for (const { uid } of [failingCloud, otherCloud]) await markAccountDeleted(uid, Date.now() - DAY_MS)
+
+    await expect(purgeExpiredData.run({})).rejects.toThrow('AccessDenied')
+
+    expect(await listObjectNames(otherCloud.uid)).toEqual([])
+  })
+
+  test.each([
+    ['a deleted record', () => pushItems(failingCloud, [buildItem('media', DELETION)])],
+    ['a deleted account', () => markAccountDeleted(failingCloud.uid, Date.now() - DAY_MS)],
+  ])('the next run deletes the files of %s', async (_, deleteData) => {
+    await deleteData()
+    await expect(runPurgeAfterDays(30)).rejects.toThrow('AccessDenied')
+    jest.restoreAllMocks()
+
+    await purgeExpiredData.run({})
+
+    expect(await listObjectNames(failingCloud.uid)).toEqual([])
   })
 })
 

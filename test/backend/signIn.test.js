@@ -96,7 +96,7 @@ describe('accounts', () => {
 
     const { uid } = await createSignedInCloud(email)
 
-    await expectCloudError(pullPage({ ...cloud, uid }, 'dishes'), 'accountDeleted')
+    await expectCloudError(pullPage({ ...cloud, uid }, 'dishes'), 'refused')
     await expect(signInWithEmailAndPassword(cloud.firebaseAuth, email, 'earlier password')).rejects.toMatchObject({
       code: 'auth/wrong-password',
     })
@@ -220,6 +220,8 @@ describe('rate limits', () => {
     { caller: '192.0.2.1', nextCaller: '192.0.2.1', status: 429 },
     { caller: '192.0.2.1', nextCaller: '198.51.100.7, 192.0.2.1', status: 429 },
     { caller: '2001:db8:1:2::1', nextCaller: '2001:db8:1:2::2', status: 429 },
+    { caller: '2001:db8::1:0:0:1', nextCaller: '2001:db8::2', status: 429 },
+    { caller: '2001:db8::1', nextCaller: '2001:db8:0:1::1', status: 200 },
     { caller: '192.0.2.1', nextCaller: '192.0.2.2', status: 200 },
   ])('answer $nextCaller with $status after 60 requests from $caller', async ({ caller, nextCaller, status }) => {
     await postCodeRequest(generateEmail(), caller)

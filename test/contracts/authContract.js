@@ -26,14 +26,19 @@ export function describeAuthContract(createSignedInCloud) {
       await expect(auth.deleteAccount()).resolves.toBeUndefined()
     })
 
-    test('tells a deleted account from an existing one without a session', async () => {
-      const existingAccount = await createSignedInCloud()
+    test('reports a deleted account without a session', async () => {
       const { auth, uid } = await createSignedInCloud()
       await auth.deleteAccount()
       await auth.signOut()
 
       expect(await auth.isAccountDeleted(uid)).toBe(true)
-      expect(await auth.isAccountDeleted(existingAccount.uid)).toBe(false)
+    })
+
+    test('does not report an existing account as deleted after a sign-out', async () => {
+      const { auth, uid } = await createSignedInCloud()
+      await auth.signOut()
+
+      expect(await auth.isAccountDeleted(uid)).toBe(false)
     })
   })
 }

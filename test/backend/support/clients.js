@@ -5,6 +5,7 @@ import { getAuth, inMemoryPersistence } from 'firebase/auth'
 
 import { createFirebaseCloud } from '../../../app/api/createFirebaseCloud'
 import { findSignInCode } from '../../../dev/backend/mailbox'
+import { FakeSettingsStorage } from '../../fakes/FakeSettingsStorage'
 import { NodeFileStorage } from '../../fakes/NodeFileStorage'
 import { createTemporaryDirectory, registerCleanup } from '../../support/cleanup'
 import { readMailText } from '../servers/smtpServer'
@@ -13,23 +14,28 @@ import { NodeFileTransfer } from './NodeFileTransfer'
 
 export const FUNCTIONS_URL = `http://${HOST}:${EMULATOR_PORTS.functions}/${PROJECT_ID}/asia-northeast1`
 
-/** Returns the production `Cloud` on the emulators. Tests also get its `fileStorage` and the SDK's `firebaseAuth`. */
+// The emulator starts a process for each concurrent call of a function, which is slow on a loaded machine.
+const LONG_TIMEOUTS = { requestMs: 100_000, accountDeletionMs: 100_000, transferMs: 100_000 }
+
+/** Returns the production `Cloud` on the emulators. Tests also get its two storages and the SDK's `firebaseAuth`. */
 export function createCloud({
   fileStorage = new NodeFileStorage(createTemporaryDirectory()),
+  settingsStorage = new FakeSettingsStorage(),
   emulatorPorts = EMULATOR_PORTS,
   appName = randomUUID(),
-  timeouts,
+  timeouts = LONG_TIMEOUTS,
 } = {}) {
   const cloud = createFirebaseCloud({
     settings: { projectId: PROJECT_ID, apiKey: 'test-api-key', emulatorHost: HOST, emulatorPorts },
     persistence: inMemoryPersistence,
+    settingsStorage,
     fileTransfer: new NodeFileTransfer(fileStorage),
     appName,
     timeouts,
   })
   const app = getApp(appName)
   registerCleanup(() => app.isDeleted || deleteApp(app))
-  return { ...cloud, fileStorage, firebaseAuth: getAuth(app) }
+  return { ...cloud, fileStorage, settingsStorage, firebaseAuth: getAuth(app) }
 }
 
 /** Ends `cloud` and resolves to a new one with its stored session, as after a restart of the app. */
@@ -37,7 +43,7 @@ export async function restartCloud(cloud, options) {
   const { app } = cloud.firebaseAuth
   const appName = app.name
   await deleteApp(app)
-  return createCloud({ ...options, appName })
+  return createCloud({ ...options, settingsStorage: cloud.settingsStorage, appName })
 }
 
 /** Resolves to the first value that `auth.subscribe` reports. */
