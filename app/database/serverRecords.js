@@ -47,6 +47,13 @@ async function preserveDeviceOnlyTags(session, updates, { accountId, now, genera
   await moveDishTags(session, dishTags, copyIds, now)
 }
 
+/** Saving a draft revives its dish, and the cloud may not have the files. Discarding the draft deletes them. */
+async function preserveDraftFiles(session) {
+  const rows = await session.selectRows("SELECT value ->> 'id' AS id FROM drafts, json_each(content, '$.media')")
+  const draftMediaIds = new Set(rows.map(row => row.id))
+  session.change.deletedMedia = session.change.deletedMedia.filter(media => !draftMediaIds.has(media.id))
+}
+
 function isAlreadyApplied({ record, row }, accountId) {
   return row?.ownerId === accountId && Object.keys(record).every(field => record[field] === row[field])
 }
@@ -80,4 +87,5 @@ export async function applyServerRecords(session, entity, values, context) {
   const newRows = updates.map(update => buildRow(entity, update, accountId))
   await storeRecords(session, { [entity]: newRows })
   await dequeueRecords(session, entity, newRows)
+  if (entity === 'media') await preserveDraftFiles(session)
 }

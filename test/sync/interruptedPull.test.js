@@ -43,6 +43,26 @@ test('an edit keeps a tag that the end of the pull revives', async () => {
   expect(await deviceA.dishRepository.getDish(dish.id)).toMatchObject({ rating: 5, tags: [{ name: 'Spicy' }] })
 })
 
+test('an open editor keeps a tag whose merge has arrived without its links', async () => {
+  await addDish(deviceB, { tagNames: ['Hot', 'Spicy'] })
+  await syncDevices(deviceB, deviceA)
+  const tags = await deviceA.tagRepository.listTags()
+  const [targetTag, mergedTag] = tags.sort((first, second) => (first.id < second.id ? -1 : 1))
+  await deviceA.tagRepository.renameTag(mergedTag.id, targetTag.name)
+  const dish = await addDish(deviceB, { tagNames: [mergedTag.name] })
+  const session = await deviceB.editorStore.openSession({ dishId: dish.id })
+  session.form.setValue('notes', 'Less salt')
+  await interruptPullBefore('dishes')
+
+  await session.saveDish()
+  await syncDevices(deviceB)
+
+  expect(await deviceB.dishRepository.getDish(dish.id)).toMatchObject({
+    notes: 'Less salt',
+    tags: [{ id: targetTag.id }],
+  })
+})
+
 test('a sign-out leaves no two tags with one name', async () => {
   await addDish(deviceA, { tagNames: ['Spicy'] })
   await addDish(deviceB, { tagNames: ['Spicy'] })
