@@ -62,7 +62,7 @@ test('a dish is marked after five failed attempts', async () => {
     await act(() => device.services.clock.advanceTime(MAX_RETRY_DELAY_MS))
   }
 
-  expect(await screen.findByRole('button', { name: /^Gyoza.*Couldn’t sync$/ })).toBeOnTheScreen()
+  expect(await screen.findByRole('button', { name: /^Gyoza.*Couldn’t sync/ })).toBeOnTheScreen()
 })
 
 test.each([
@@ -90,6 +90,27 @@ test('a long sync shows its progress and leaves the journal usable', async () =>
   expect(await screen.findByRole('progressbar', { name: 'Sending photos and videos: 0 of 2' })).toBeOnTheScreen()
   await pressControl('Back')
   await expectVisibleDishes(['Curry', 'Gyoza'])
+})
+
+describe('a sign-out during a long sync', () => {
+  beforeEach(async () => {
+    const { device, network } = await renderSignedInApp()
+    const media = [await createMediaItem(device), await createMediaItem(device)]
+    await act(() => addDish(device, { name: 'Gyoza', media }))
+    network.delayReplies('upload')
+    await pressControl('Pending 1')
+    await pressControl('Sign out')
+  })
+
+  test('says that a change is not in the account yet', async () => {
+    expect(await screen.findByText(/^1 change isn’t in your account yet/)).toBeOnTheScreen()
+  })
+
+  test('shows the progress of the uploads that removing the copy waits for', async () => {
+    await pressControl('Remove it from this phone')
+
+    expect(await screen.findByRole('progressbar', { name: 'Signing out…' })).toBeOnTheScreen()
+  })
 })
 
 test('a photo that fails to download shows a placeholder, and loads on retry', async () => {

@@ -1,13 +1,14 @@
 import { observer } from 'mobx-react-lite'
-import { StyleSheet, View } from 'react-native'
+import { View } from 'react-native'
 
 import { useStores, useTranslator } from '../../context/AppContext'
 import { addCalendarDays, toCalendarDate } from '../../domain/calendarDate'
+import { createStylesHook } from '../../hooks/useTheme'
 import { getErrorMessageKey } from '../../store/account/errorMessages'
-import { SPACING } from '../../style/tokens'
+import { RADIUS, SPACING } from '../../style/tokens'
 import { ProgressBar } from '../core/ProgressBar'
 import { AccountCard, CardText } from './AccountCard'
-import { getSyncIndicator } from './syncIndicator'
+import { formatSyncProgress, getSyncIndicator } from './syncIndicator'
 
 function formatLastSync(lastSyncAt, today, { t, formatTimestamp }) {
   const syncedOn = toCalendarDate(lastSyncAt)
@@ -24,16 +25,18 @@ function getCauseMessageKey({ status, isOffline, lastError }) {
   return status === 'error' ? 'sync.failedRecordsCause' : null
 }
 
-function SyncProgress({ phase, completedCount, totalCount }) {
-  const { t, formatNumber } = useTranslator()
-  const label = t(`sync.progress.${phase}`, { count: completedCount, total: formatNumber(totalCount) })
+function SyncProgress({ progress }) {
+  const styles = useStyles()
+  const translator = useTranslator()
+  const { completedCount, totalCount } = progress
+  const label = formatSyncProgress(progress, translator)
   return (
     <View style={styles.progress}>
       <CardText variant='label' color='text'>
         {label}
       </CardText>
       {totalCount > 0 && <ProgressBar label={label} fraction={completedCount / totalCount} />}
-      <CardText variant='caption'>{t('sync.progress.hint')}</CardText>
+      <CardText variant='caption'>{translator.t('sync.progress.hint')}</CardText>
     </View>
   )
 }
@@ -65,11 +68,17 @@ export const SyncStatusCard = observer(function SyncStatusCard() {
       {syncStore.lastSyncAt !== null && (
         <CardText variant='caption'>{formatLastSync(syncStore.lastSyncAt, dateStore.today, translator)}</CardText>
       )}
-      {syncStore.progress && <SyncProgress {...syncStore.progress} />}
+      {syncStore.progress && <SyncProgress progress={syncStore.progress} />}
     </AccountCard>
   )
 })
 
-const styles = StyleSheet.create({
-  progress: { gap: SPACING.sm, marginTop: SPACING.md },
-})
+const useStyles = createStylesHook(colors => ({
+  progress: {
+    gap: SPACING.sm,
+    marginTop: SPACING.md,
+    padding: SPACING.md,
+    borderRadius: RADIUS.surface,
+    backgroundColor: colors.background,
+  },
+}))

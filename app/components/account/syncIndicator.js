@@ -19,3 +19,8 @@ export function getSyncIndicator(syncStore) {
   const status = getDisplayStatus(syncStore)
   return { status, icon: ICONS[status] }
 }
+
+/** Returns the text for a `SyncStore.progress`. */
+export function formatSyncProgress({ phase, completedCount, totalCount }, { t, formatNumber }) {
+  return t(`sync.progress.${phase}`, { count: completedCount, total: formatNumber(totalCount ?? 0) })
+}

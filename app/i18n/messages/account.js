@@ -70,6 +70,10 @@ export default {
       action: 'Sign out',
       title: 'Sign out?',
       message: 'Your journal stays in your account. Do you want to keep a copy on this phone?',
+      pendingNote: {
+        one: '1 change isn’t in your account yet. To have it on your other phones, let it sync first.',
+        other: '%{count} changes aren’t in your account yet. To have them on your other phones, let them sync first.',
+      },
       keepCopy: 'Keep the copy',
       removeCopy: 'Remove it from this phone',
       running: 'Signing out…',
@@ -124,7 +128,7 @@ export default {
     },
     explainer: {
       title: 'どの端末でも、同じ記録を',
-      message: 'ログインは任意です。しなければ、記録はこの端末だけに残ります。',
+      message: 'ログインしなくても使えます。その場合、記録はこの端末だけに残ります。',
       devices: { title: '機種変更でも安心', body: '料理、メモ、写真、動画を、新しい端末や2台目でも見られます。' },
       audience: { title: '自分だけの記録のまま', body: '公開されることはなく、ほかのユーザーには見えません。' },
       credentials: { title: 'パスワードは不要', body: 'メールで届く確認コードでログインします。' },
@@ -171,6 +175,9 @@ export default {
       action: 'ログアウト',
       title: 'ログアウトしますか？',
       message: '記録はアカウントに残ります。この端末にも残しますか？',
+      pendingNote: {
+        other: '%{count}件の変更が同期待ちです。ほかの端末でも見るには、同期が終わるまでお待ちください。',
+      },
       keepCopy: 'この端末にも残す',
       removeCopy: 'この端末からは削除する',
       running: 'ログアウトしています…',
@@ -200,7 +207,7 @@ export default {
       done: 'アカウントを削除しました',
     },
     download: { title: '写真と動画を保存中', message: '%{total}件中%{count}件をこの端末に保存しました' },
-    downloadsFailed: { title: { other: '%{count}件の写真・動画を保存できませんでした' } },
+    downloadsFailed: { title: { other: '%{count}件の写真・動画を\n保存できませんでした' } },
     changesPending: { title: { other: '%{count}件の変更が未同期です' } },
     accountDeleted: {
       title: 'アカウントが削除されました',
