@@ -54,12 +54,18 @@ function getEmulatorPorts(portOffset) {
  * @param {object} options
  * @param {string} options.projectId Starts with "demo-", which keeps the CLI away from real projects.
  * @param {string} options.functionsDirectory The package that exports the functions.
- * @param {string} options.workingDirectory Receives the generated configuration and firebase-debug.log.
+ * @param {string} options.workingDirectory Receives the generated configuration and the logs.
  * @param {number} [options.portOffset] Added to the ports of firebase.json, so that several sets can run at once.
- * @param {'inherit' | 'ignore'} [options.output]
+ * @param {boolean} [options.shouldPrintOutput] Otherwise the CLI's output goes to emulators.log.
  * @returns {{ ready: Promise<void>, exited: Promise<unknown>, stop: () => Promise<void> }}
  */
-function startEmulators({ projectId, functionsDirectory, workingDirectory, portOffset = 0, output = 'ignore' }) {
+function startEmulators({
+  projectId,
+  functionsDirectory,
+  workingDirectory,
+  portOffset = 0,
+  shouldPrintOutput = false,
+}) {
   const config = {
     firestore: { rules: path.join(ROOT_DIRECTORY, firebaseConfig.firestore.rules) },
     functions: { ...firebaseConfig.functions, source: path.relative(workingDirectory, functionsDirectory) },
@@ -69,6 +75,8 @@ function startEmulators({ projectId, functionsDirectory, workingDirectory, portO
   fs.mkdirSync(workingDirectory, { recursive: true })
   fs.rmSync(readyPath, { force: true })
   fs.writeFileSync(path.join(workingDirectory, 'firebase.json'), JSON.stringify(config))
+  const logPath = path.join(workingDirectory, 'emulators.log')
+  const output = shouldPrintOutput ? 'inherit' : fs.openSync(logPath, 'w')
 
   const cliProcess = spawn(
     'firebase',
@@ -83,7 +91,7 @@ function startEmulators({ projectId, functionsDirectory, workingDirectory, portO
   )
   const exited = once(cliProcess, 'exit')
   const ready = waitForServer(cliProcess, () => fs.existsSync(readyPath)).catch(error => {
-    throw new Error(`${error.message}; see firebase-debug.log in ${workingDirectory}`)
+    throw shouldPrintOutput ? error : new Error(`${error.message}; see ${logPath}`)
   })
 
   async function stop() {

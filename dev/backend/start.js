@@ -20,7 +20,7 @@ async function runDevBackend() {
     projectId: DEV_BACKEND_SETTINGS.projectId,
     functionsDirectory: DEV_FUNCTIONS_DIRECTORY,
     workingDirectory: DEV_BACKEND_DIRECTORY,
-    output: 'inherit',
+    shouldPrintOutput: true,
   })
   for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, emulators.stop)
   await emulators.ready

@@ -1,7 +1,9 @@
 import { createUserWithEmailAndPassword } from 'firebase/auth'
 
 import { MAX_STORED_FILE_BYTES } from '../../app/domain/limits'
+import { authenticateRequest } from '../../functions/authenticateRequest'
 import { downloadBytes, expectCloudError, uploadContent } from '../contracts/cloudHelpers'
+import { adminAuth } from './support/admin'
 import { createCloud, createSignedInCloud, FUNCTIONS_URL, generateEmail, revokeSessions } from './support/clients'
 
 const KEY = 'media-1.full'
@@ -39,6 +41,14 @@ test('refuses a revoked token, which the client reports as unauthenticated', asy
 
   await expectStatusOfEveryMethod({ token: idToken }, 401)
   await expectCloudError(uploadContent(cloud, KEY), 'unauthenticated')
+})
+
+test('asks for the revocation check, which only the emulator makes by default', async () => {
+  const verifyIdToken = jest.spyOn(adminAuth, 'verifyIdToken')
+
+  await authenticateRequest({ auth: adminAuth }, new Headers({ Authorization: `Bearer ${idToken}` }))
+
+  expect(verifyIdToken).toHaveBeenCalledWith(idToken, true)
 })
 
 test('refuses a token that does not come from a sign-in by code', async () => {
