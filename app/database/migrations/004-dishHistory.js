@@ -1,9 +1,11 @@
+// Without INDEXED BY, SQLite chooses dishesByFoldedName and reads every unrated entry of the name.
 const getLatestEntryUpdateSql = row => `
   UPDATE dishNameIndex SET (dishId, cookedOn, createdAt) = (
     SELECT id, cookedOn, createdAt FROM dishes WHERE foldedName = ${row}.foldedName AND deletedAt IS NULL
     ORDER BY cookedOn DESC, createdAt DESC, id DESC LIMIT 1
   ), latestRating = (
-    SELECT rating FROM dishes WHERE foldedName = ${row}.foldedName AND deletedAt IS NULL AND rating > 0
+    SELECT rating FROM dishes INDEXED BY ratedDishesByFoldedName
+    WHERE foldedName = ${row}.foldedName AND deletedAt IS NULL AND rating > 0
     ORDER BY cookedOn DESC, createdAt DESC, id DESC LIMIT 1
   ) WHERE foldedName = ${row}.foldedName;`
 
