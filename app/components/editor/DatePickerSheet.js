@@ -32,10 +32,7 @@ function DayOption({ date, isSelected, isToday, onPress }) {
   )
 }
 
-/**
- * Picks a YYYY-MM-DD date and closes. The calendar of react-native-paper-dates is not used, because it writes the month
- * before the year in Japanese and tells a screen reader only the number of a day.
- */
+/** Picks a YYYY-MM-DD date and closes. */
 export function DatePickerSheet({ selectedDate, today, onSelect, onClose }) {
   const styles = useStyles()
   const { t } = useTranslator()
