@@ -14,12 +14,19 @@ import { mediaProcessor } from './standIns/mediaProcessor'
 import { Pager } from './standIns/Pager'
 import { SystemSettings } from './standIns/SystemSettings'
 
+async function openSqlConnection() {
+  const connection = await openDatabaseAsync('journal.db')
+  // A browser has no WAL, and each of its page writes is slow, so a transaction's pages stay in memory until it commits.
+  await connection.execAsync('PRAGMA cache_size = -256000; PRAGMA temp_store = MEMORY')
+  return connection
+}
+
 /** Resolves to the `Services` of the browser preview: the real ones that work in a browser, and stand-ins. */
 export async function createPreviewServices({ arePermissionsDenied }) {
   const systemSettings = new SystemSettings({ arePermissionsDenied })
   return {
     ...systemServices,
-    openSqlConnection: () => openDatabaseAsync('journal.db'),
+    openSqlConnection,
     fileStorage: await IndexedDbFileStorage.open(),
     mediaPicker: createMediaPicker(systemSettings),
     mediaProcessor,

@@ -38,3 +38,9 @@ body:has(.phone-frame, .preview-status) {
 textarea {
   field-sizing: content;
 }
+
+/* On a phone, a covered screen keeps its layout. Without one, a list measures every row as 0 px and renders them all. */
+[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}

@@ -1,6 +1,7 @@
 import { useScrollToTop } from '@react-navigation/native'
 import { FlashList } from '@shopify/flash-list'
 import { useEffect, useRef } from 'react'
+import { Keyboard } from 'react-native'
 
 import { useTabBarLayout } from '../../hooks/useTabBarLayout'
 import { SPACING } from '../../style/tokens'
@@ -25,7 +26,7 @@ export function DishList({ scrollResetKey, ...listProps }) {
       keyExtractor={getItemKey}
       maintainVisibleContentPosition={POSITION_MAINTENANCE}
       onEndReachedThreshold={2}
-      keyboardDismissMode='on-drag'
+      onScrollBeginDrag={Keyboard.dismiss}
       keyboardShouldPersistTaps='handled'
       contentContainerStyle={{ paddingHorizontal: SPACING.lg, paddingBottom: clearance }}
       {...listProps}
