@@ -136,9 +136,7 @@ export class AccountStore {
       if (obstacle) return obstacle
     }
     await this.#changeSignedInAccount(async () => {
-      await this.auth.deleteAccount().catch(error => {
-        if (error.code !== 'accountDeleted') throw error
-      })
+      await this.auth.deleteAccount()
       await this.#endSession({ shouldKeepCopy })
     })
     if (this.signOutReason === 'sessionExpired') {
