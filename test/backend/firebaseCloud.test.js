@@ -8,9 +8,10 @@ import {
   pushItems,
   uploadContent,
 } from '../contracts/cloudHelpers'
+import { generateEmail } from '../support/signInInput'
 import { adminFirestore } from './support/admin'
 import { BackendProxy } from './support/BackendProxy'
-import { createCloud, createSignedInCloud, generateEmail, restartCloud, waitForStoredUser } from './support/clients'
+import { createCloud, createSignedInCloud, restartCloud, waitForStoredUser } from './support/clients'
 import { NodeFileTransfer } from './support/NodeFileTransfer'
 
 const SHORT_TIMEOUTS = { requestMs: 100, accountDeletionMs: 100, transferMs: 100 }

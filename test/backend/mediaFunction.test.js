@@ -3,8 +3,9 @@ import { createUserWithEmailAndPassword } from 'firebase/auth'
 import { MAX_STORED_FILE_BYTES } from '../../app/domain/limits'
 import { authenticateRequest } from '../../functions/authenticateRequest'
 import { downloadBytes, expectCloudError, uploadContent } from '../contracts/cloudHelpers'
+import { generateEmail } from '../support/signInInput'
 import { adminAuth } from './support/admin'
-import { createCloud, createSignedInCloud, FUNCTIONS_URL, generateEmail, revokeSessions } from './support/clients'
+import { createCloud, createSignedInCloud, FUNCTIONS_URL, revokeSessions } from './support/clients'
 
 const KEY = 'media-1.full'
 

@@ -2,13 +2,13 @@ import { createUserWithEmailAndPassword, signInWithEmailAndPassword } from 'fire
 
 import { HOUR_MS, MINUTE_MS } from '../../functions/durations'
 import { expectCloudError, pullPage } from '../contracts/cloudHelpers'
+import { generateEmail, toFullWidth } from '../support/signInInput'
 import { readMailText, REJECTED_EMAIL } from './servers/smtpServer'
 import { adminAuth, adminFirestore, listDocumentPaths, readDocument, updateDocuments } from './support/admin'
 import {
   createCloud,
   createSignedInCloud,
   FUNCTIONS_URL,
-  generateEmail,
   getLastSignInCode,
   requestCode,
   restartCloud,
@@ -54,10 +54,6 @@ async function postCodeRequest(requestedEmail, forwardedFor = '192.0.2.1') {
     body: JSON.stringify({ data: { email: requestedEmail, language: 'en' } }),
   })
   return { status: response.status, body: await response.text() }
-}
-
-function toFullWidth(text) {
-  return text.replace(/[!-~]/g, character => String.fromCharCode(character.charCodeAt(0) + 0xfee0))
 }
 
 describe('accounts', () => {

@@ -2,11 +2,12 @@ import { when } from 'mobx'
 
 import { MINUTE_MS } from '../../functions/durations'
 import { addDish, createMediaItem, editDish, listDishNames } from '../support/builders'
+import { generateEmail } from '../support/signInInput'
 import { createSignedInDevice, downloadContent, shiftClock, syncDevices } from '../support/syncHelpers'
 import { launchDevice } from '../support/testDevice'
 import { listObjectNames } from './servers/s3Server'
 import { BackendProxy } from './support/BackendProxy'
-import { createCloud, generateEmail, getLastSignInCode, restartCloud } from './support/clients'
+import { createCloud, getLastSignInCode, restartCloud } from './support/clients'
 
 let email
 

@@ -2,14 +2,13 @@ import {
   addSampleJournal,
   createBackupFile,
   editArchiveJson,
-  listDeviceFiles,
   readJournal,
-  readMediaContent,
   restoreBackupFile,
   unzipEntries,
   zipEntries,
 } from '../support/backupHelpers'
 import { listDishNames } from '../support/builders'
+import { listDeviceFiles, readMediaContent } from '../support/deviceFiles'
 import { createTestDevice } from '../support/testDevice'
 
 let device, backupFile, entries, expectedJournal

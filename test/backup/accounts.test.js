@@ -1,5 +1,6 @@
 import { autorun, when } from 'mobx'
 
+import { DAY_MS } from '../../functions/durations'
 import { FakeBackend } from '../fakes/FakeBackend'
 import { ALL_REQUESTS } from '../fakes/FakeNetwork'
 import {
@@ -120,7 +121,7 @@ describe('a replace while signed in', () => {
   test('uploads media again that the server has purged', async () => {
     await firstDevice.dishRepository.deleteDish(curry.id)
     await syncDevices(firstDevice, secondDevice)
-    await backend.clock.advanceTime(31 * 24 * 60 * 60 * 1000)
+    await backend.clock.advanceTime(31 * DAY_MS)
     await backend.purgeDeletedRecords()
     expect(backend.listMediaKeys(firstDevice.accountStore.accountId)).toHaveLength(2)
 

@@ -2,14 +2,9 @@ import { autorun, when } from 'mobx'
 
 import { ARCHIVE_DIRECTORY } from '../../app/backup/BackupWriter'
 import { getMediaPath } from '../../app/domain/mediaPaths'
-import {
-  addSampleJournal,
-  createBackupFile,
-  readMediaContent,
-  restoreBackupFile,
-  unzipEntries,
-} from '../support/backupHelpers'
+import { addSampleJournal, createBackupFile, restoreBackupFile, unzipEntries } from '../support/backupHelpers'
 import { registerCleanup } from '../support/cleanup'
+import { readMediaContent } from '../support/deviceFiles'
 import { createTestDevice, restartDevice } from '../support/testDevice'
 
 let device, flow, curry, fileStorage

@@ -1,14 +1,9 @@
 import { when } from 'mobx'
 
 import { CLEANUP_DELAY_MS } from '../../app/media/MediaLibrary'
-import {
-  addSampleJournal,
-  createBackupFile,
-  listDeviceFiles,
-  readJournal,
-  restoreBackupFile,
-} from '../support/backupHelpers'
+import { addSampleJournal, createBackupFile, readJournal, restoreBackupFile } from '../support/backupHelpers'
 import { addDish, createMediaItem } from '../support/builders'
+import { listDeviceFiles } from '../support/deviceFiles'
 import { failEachOperation, interceptOperations, snapshotBeforeEachOperation } from '../support/failureInjection'
 import { createTestDevice, launchDevice, restartDevice } from '../support/testDevice'
 

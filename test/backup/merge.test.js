@@ -4,10 +4,10 @@ import {
   createBackupFile,
   editArchiveJson,
   readJournal,
-  readMediaContent,
   restoreBackupFile,
 } from '../support/backupHelpers'
 import { addDish, createMediaItem, editDish, listDishNames } from '../support/builders'
+import { readMediaContent } from '../support/deviceFiles'
 import { addReminder } from '../support/reminderHelpers'
 import { createTestDevice } from '../support/testDevice'
 

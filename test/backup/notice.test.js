@@ -1,15 +1,11 @@
 import { NOTICE_DISH_COUNT } from '../../app/store/BackupStore'
 import { FakeBackend } from '../fakes/FakeBackend'
 import { createBackupFile, restoreBackupFile } from '../support/backupHelpers'
-import { addDish } from '../support/builders'
+import { addDishes } from '../support/builders'
 import { createSignedInDevice } from '../support/syncHelpers'
 import { createTestDevice, restartDevice } from '../support/testDevice'
 
 let device, dishes
-
-function addDishes(targetDevice, dishCount) {
-  return Promise.all(Array.from({ length: dishCount }, () => addDish(targetDevice)))
-}
 
 async function isNoticeVisible({ backupStore }) {
   await backupStore.stateQuery.reload()

@@ -3,16 +3,10 @@ import path from 'node:path'
 
 import fc from 'fast-check'
 
-import {
-  createBackupFile,
-  listDeviceFiles,
-  readJournal,
-  restoreBackupFile,
-  unzipEntries,
-  zipEntries,
-} from '../support/backupHelpers'
+import { createBackupFile, readJournal, restoreBackupFile, unzipEntries, zipEntries } from '../support/backupHelpers'
 import { addDish, createMediaItem } from '../support/builders'
 import { runCleanups } from '../support/cleanup'
+import { listDeviceFiles } from '../support/deviceFiles'
 import { addReminder } from '../support/reminderHelpers'
 import { createTestDevice } from '../support/testDevice'
 

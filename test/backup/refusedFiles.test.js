@@ -5,13 +5,13 @@ import {
   addSampleJournal,
   createBackupFile,
   editArchiveJson,
-  listDeviceFiles,
   readJournal,
   restoreBackupFile,
   unzipEntries,
   zipEntries,
 } from '../support/backupHelpers'
 import { addDish, createMediaItem } from '../support/builders'
+import { listDeviceFiles } from '../support/deviceFiles'
 import { createTestDevice } from '../support/testDevice'
 
 // In a central directory header, these fields start this many bytes before the entry's name.

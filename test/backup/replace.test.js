@@ -1,13 +1,7 @@
 import { getMediaPath } from '../../app/domain/mediaPaths'
-import {
-  addSampleJournal,
-  createBackupFile,
-  listDeviceFiles,
-  readJournal,
-  readMediaContent,
-  restoreBackupFile,
-} from '../support/backupHelpers'
+import { addSampleJournal, createBackupFile, readJournal, restoreBackupFile } from '../support/backupHelpers'
 import { addDish, createMediaItem, editDish, listDishNames } from '../support/builders'
+import { listDeviceFiles, readMediaContent } from '../support/deviceFiles'
 import { addReminder } from '../support/reminderHelpers'
 import { createTestDevice } from '../support/testDevice'
 

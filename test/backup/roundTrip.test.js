@@ -8,7 +8,7 @@ import {
   MAX_TAG_NAME_LENGTH,
 } from '../../app/domain/limits'
 import { addSampleJournal, createBackupFile, readJournal, restoreBackupFile } from '../support/backupHelpers'
-import { addDish, createMediaItem } from '../support/builders'
+import { addDish, createLinkUrls, createPhotos, createTagNames } from '../support/builders'
 import { createTestDevice } from '../support/testDevice'
 
 let device
@@ -22,10 +22,6 @@ async function readRestoredJournal() {
   const newDevice = await createTestDevice()
   await restoreBackupFile(newDevice, await createBackupFile(device), 'replace')
   return readJournal(newDevice)
-}
-
-function createItems(length, createItem) {
-  return Array.from({ length }, (_, index) => createItem(index))
 }
 
 test.each([
@@ -42,9 +38,9 @@ test.each([
 
 test('restores a dish that a sync has merged past its limits', async () => {
   await addDish(device, {
-    tagNames: createItems(MAX_TAG_COUNT + 1, index => `Tag ${index}`),
-    linkUrls: createItems(MAX_LINK_COUNT + 1, index => `https://example.com/${index}`),
-    media: await Promise.all(createItems(MAX_MEDIA_COUNT + 1, () => createMediaItem(device))),
+    tagNames: createTagNames(MAX_TAG_COUNT + 1),
+    linkUrls: createLinkUrls(MAX_LINK_COUNT + 1),
+    media: await createPhotos(device, MAX_MEDIA_COUNT + 1),
   })
 
   expect(await readRestoredJournal()).toEqual(await readJournal(device))
@@ -53,7 +49,11 @@ test('restores a dish that a sync has merged past its limits', async () => {
 test('restores thousands of dishes with a long run of deleted ones among them', async () => {
   const dish = await addDish(device, { notes: '味噌'.repeat(100) })
   const getDeletedAt = index => (index > 900 && index < 2_100 ? dish.updatedAt : null)
-  const dishes = createItems(3_200, index => ({ ...dish, id: `dish-${index}`, deletedAt: getDeletedAt(index) }))
+  const dishes = Array.from({ length: 3_200 }, (_, index) => ({
+    ...dish,
+    id: `dish-${index}`,
+    deletedAt: getDeletedAt(index),
+  }))
   await device.database.write(session => storeRecords(session, { dishes }))
 
   expect(await readRestoredJournal()).toEqual(await readJournal(device))

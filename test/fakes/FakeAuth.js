@@ -44,6 +44,6 @@ export class FakeAuth extends FakeEventSource {
 
   #setUser(user) {
     this.user = user
-    for (const listener of [...this.listeners]) listener(user)
+    this.emit(user)
   }
 }

@@ -3,22 +3,20 @@ import fs from 'node:fs'
 import path from 'node:path'
 import { fileURLToPath } from 'node:url'
 
-import { z } from 'zod'
-
 import { CloudError } from '../../app/domain/cloudError'
 import { MAX_STORED_FILE_BYTES } from '../../app/domain/limits'
 import { getRemoteKey, MEDIA_VARIANTS } from '../../app/domain/mediaPaths'
+import { isValidEmail, normalizeEmail, normalizeSignInCode } from '../../app/domain/signIn'
+import { DELETED_CONTENT_RETENTION_MS } from '../../app/domain/tombstones'
+import { MINUTE_MS } from '../../functions/durations'
+import { isMediaKey } from '../../functions/objectKeys'
 import { createTemporaryDirectory } from '../support/cleanup'
 import { FakeAuth } from './FakeAuth'
 import { FakeClock } from './FakeClock'
 import { FakeNetwork } from './FakeNetwork'
 import { FakeRecordServer } from './FakeRecordServer'
 
-const CODE_LIFETIME_MS = 10 * 60_000
-const RETENTION_MS = 30 * 24 * 60 * 60_000
-const REMOTE_KEY_PATTERN = /^[A-Za-z0-9-]{1,64}\.(thumbnail|full)$/
-
-const normalizeEmail = email => email.normalize('NFKC').trim().toLowerCase()
+const CODE_LIFETIME_MS = 10 * MINUTE_MS
 
 /** The backend in memory, with its media files in a directory. Any number of devices can share one. */
 export class FakeBackend {
@@ -66,7 +64,7 @@ export class FakeBackend {
 
   sendSignInCode({ email: typedEmail, language }) {
     const email = normalizeEmail(typedEmail)
-    if (!z.email().safeParse(email).success) throw new CloudError('invalidEmail', `Invalid email: ${email}`)
+    if (!isValidEmail(email)) throw new CloudError('invalidEmail', `Invalid email: ${email}`)
     const code = String(randomInt(1_000_000)).padStart(6, '0')
     this.#signInCodes.set(email, { code, expiresAt: this.clock.now() + CODE_LIFETIME_MS })
     this.sentMails.push({ email, language, code })
@@ -76,9 +74,7 @@ export class FakeBackend {
     const email = normalizeEmail(typedEmail)
     const signInCode = this.#signInCodes.get(email)
     if (!(signInCode?.expiresAt > this.clock.now())) throw new CloudError('expiredCode', `No valid code for ${email}`)
-    if (signInCode.code !== code.normalize('NFKC').replace(/\D/g, '')) {
-      throw new CloudError('invalidCode', `Wrong code for ${email}`)
-    }
+    if (signInCode.code !== normalizeSignInCode(code)) throw new CloudError('invalidCode', `Wrong code for ${email}`)
     this.#signInCodes.delete(email)
     if (!this.#uidsByEmail.has(email)) this.#uidsByEmail.set(email, randomUUID())
     return { uid: this.#uidsByEmail.get(email), email }
@@ -98,7 +94,7 @@ export class FakeBackend {
   /** Does what the scheduled function does, at the time of `clock`. */
   purgeDeletedRecords() {
     for (const [uid, recordServer] of this.#recordServers) {
-      const mediaIds = recordServer.purgeDeletedRecords(this.clock.now() - RETENTION_MS)
+      const mediaIds = recordServer.purgeDeletedRecords(this.clock.now() - DELETED_CONTENT_RETENTION_MS)
       const keys = mediaIds.flatMap(id => MEDIA_VARIANTS.map(variant => getRemoteKey({ id }, variant)))
       for (const key of keys) fs.rmSync(path.join(this.mediaDirectory, uid, key), { force: true })
     }
@@ -126,7 +122,7 @@ export class FakeBackend {
 
   #createMediaStore(network, auth, fileStorage) {
     const getFilePath = key => {
-      if (!REMOTE_KEY_PATTERN.test(key)) throw new CloudError('refused', `Invalid key: ${key}`)
+      if (!isMediaKey(key)) throw new CloudError('refused', `Invalid key: ${key}`)
       return path.join(this.mediaDirectory, this.#getAuthorizedUid(auth), key)
     }
     const storeFile = (localUri, key) => {

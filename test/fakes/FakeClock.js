@@ -1,5 +1,5 @@
 /** 19:24 on Friday 8 January 2027, in the local time zone. */
-export const DEFAULT_TIME = new Date(2027, 0, 8, 19, 24).getTime()
+const DEFAULT_TIME = new Date(2027, 0, 8, 19, 24).getTime()
 
 /** A `Clock` that moves only when a test advances it. */
 export class FakeClock {

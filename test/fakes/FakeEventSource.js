@@ -1,4 +1,4 @@
-/** The `subscribe` method of a service, and `emit` for tests. As it stands, it is an `AppLifecycle`. */
+/** The `subscribe` method of a service, and `emit` for tests. Without a subclass, it is an `AppLifecycle`. */
 export class FakeEventSource {
   listeners = new Set()
 

@@ -23,8 +23,9 @@ export class FakeNotifier {
 
   async permission(options) {
     this.calls.push({ method: 'permission', argument: options })
-    if (options.shouldRequest && this.permissionStatus === 'undetermined')
+    if (options.shouldRequest && this.permissionStatus === 'undetermined') {
       this.permissionStatus = await this.promptAnswer
+    }
     return this.permissionStatus
   }
 

@@ -7,7 +7,9 @@ import {
   TOMBSTONE_SCHEMAS,
 } from '../../app/domain/records'
 
-const copyRecord = record => JSON.parse(JSON.stringify(record))
+function copyRecord(record) {
+  return JSON.parse(JSON.stringify(record))
+}
 
 function hasExactShape(schema, record) {
   const fieldCount = Object.keys(schema.shape).length

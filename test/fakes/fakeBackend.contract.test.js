@@ -1,8 +1,7 @@
-import { randomUUID } from 'node:crypto'
-
 import { describeAuthContract } from '../contracts/authContract'
 import { describeMediaStoreContract } from '../contracts/mediaStoreContract'
 import { describeRecordStoreContract } from '../contracts/recordStoreContract'
+import { generateEmail } from '../support/signInInput'
 import { createTestServices } from '../support/testServices'
 import { FakeBackend } from './FakeBackend'
 
@@ -14,7 +13,7 @@ beforeEach(() => {
 
 async function createSignedInCloud() {
   const { cloud, fileStorage } = createTestServices({ createCloud: backend.createCloud })
-  const email = `${randomUUID()}@example.com`
+  const email = generateEmail()
   await cloud.auth.requestSignInCode({ email, language: 'en' })
   const { uid } = await cloud.auth.signInWithCode({ email, code: backend.getLastSignInCode(email) })
   return { ...cloud, uid, fileStorage }

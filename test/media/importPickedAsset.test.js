@@ -2,7 +2,7 @@ import fs from 'node:fs'
 
 import { importPickedAsset } from '../../app/media/importPickedAsset'
 import { CORRUPT_CONTENT } from '../fakes/FakeMediaProcessor'
-import { listStoredMediaFiles } from '../support/mediaFiles'
+import { listStoredMediaFiles } from '../support/deviceFiles'
 import { createTestServices } from '../support/testServices'
 
 function importAsset(services, assetOptions, options) {

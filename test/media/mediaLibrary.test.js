@@ -1,6 +1,7 @@
 import { getMediaPath } from '../../app/domain/mediaPaths'
 import { CLEANUP_DELAY_MS } from '../../app/media/MediaLibrary'
 import { addDish, createMediaItem } from '../support/builders'
+import { listStoredMediaFiles } from '../support/deviceFiles'
 import { createTestDevice } from '../support/testDevice'
 
 let device
@@ -13,16 +14,12 @@ beforeEach(async () => {
   photo = await createMediaItem(device)
 })
 
-async function countStoredFiles() {
-  return (await fileStorage.listFileNames('media')).length + (await fileStorage.listFileNames('thumbnails')).length
-}
-
 test('deletes the files of a deleted dish', async () => {
   const dish = await addDish(device, { media: [photo] })
 
   await device.dishRepository.deleteDish(dish.id)
 
-  expect(await countStoredFiles()).toBe(0)
+  expect(await listStoredMediaFiles(device.services)).toHaveLength(0)
 })
 
 test('makes a missing thumbnail again', async () => {
@@ -43,7 +40,7 @@ describe('the clean-up after launch', () => {
   test('deletes files that have no row', async () => {
     await device.services.clock.advanceTime(CLEANUP_DELAY_MS)
 
-    expect(await countStoredFiles()).toBe(0)
+    expect(await listStoredMediaFiles(device.services)).toHaveLength(0)
   })
 
   test('keeps the files of a live dish', async () => {
@@ -51,7 +48,7 @@ describe('the clean-up after launch', () => {
 
     await device.services.clock.advanceTime(CLEANUP_DELAY_MS)
 
-    expect(await countStoredFiles()).toBe(2)
+    expect(await listStoredMediaFiles(device.services)).toHaveLength(2)
   })
 
   test('keeps protected files', async () => {
@@ -59,6 +56,6 @@ describe('the clean-up after launch', () => {
 
     await device.services.clock.advanceTime(CLEANUP_DELAY_MS)
 
-    expect(await countStoredFiles()).toBe(2)
+    expect(await listStoredMediaFiles(device.services)).toHaveLength(2)
   })
 })

@@ -6,8 +6,9 @@ import { act, screen, waitFor } from '@testing-library/react-native'
 import { NOTICE_DISH_COUNT } from '../../app/store/BackupStore'
 import { FakeBackend } from '../fakes/FakeBackend'
 import { ALL_REQUESTS } from '../fakes/FakeNetwork'
-import { addSampleJournal, createBackupFile, readJournal, readMediaContent } from '../support/backupHelpers'
-import { addDish, listDishNames } from '../support/builders'
+import { addSampleJournal, createBackupFile, readJournal } from '../support/backupHelpers'
+import { addDish, addDishes, listDishNames } from '../support/builders'
+import { readMediaContent } from '../support/deviceFiles'
 import { expectVisibleDishes, pressControl, renderApp } from '../support/renderApp'
 import { createSignedInDevice, signInDevice, syncDevices } from '../support/syncHelpers'
 
@@ -38,7 +39,7 @@ async function requestReplace() {
 }
 
 function addNoticeDishes(device) {
-  return Promise.all(Array.from({ length: NOTICE_DISH_COUNT }, () => addDish(device)))
+  return addDishes(device, NOTICE_DISH_COUNT)
 }
 
 test('acceptance: backup round trip brings back the dishes with their tags and media', async () => {

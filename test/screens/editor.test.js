@@ -2,11 +2,10 @@ import { act, fireEventAsync, screen, waitFor, within } from '@testing-library/r
 import { DeviceEventEmitter, Platform } from 'react-native'
 
 import { FakeClock } from '../fakes/FakeClock'
-import { addDish, listDishNames } from '../support/builders'
-import { createLinkUrls, createTagNames } from '../support/editorHelpers'
+import { addDish, createLinkUrls, createTagNames, listDishNames } from '../support/builders'
+import { fillDatabaseStorage } from '../support/failureInjection'
 import { enterText, expectVisibleDishes, pressControl, relaunchApp } from '../support/renderApp'
 import { pickFromLibrary, pressSave, renderExistingDishEditor, renderNewDishEditor } from '../support/renderEditor'
-import { fillDatabaseStorage } from '../support/storageLimit'
 import { setTimeZone } from '../support/timeZone'
 
 async function submitText(label, text) {

@@ -1,7 +1,6 @@
 import { act, screen } from '@testing-library/react-native'
 
-import { addDish, createMediaItem } from '../support/builders'
-import { createTagNames } from '../support/editorHelpers'
+import { addDish, createMediaItem, createTagNames } from '../support/builders'
 import { enterText, expectVisibleDishes, pressControl, renderApp } from '../support/renderApp'
 import { createTestDevice } from '../support/testDevice'
 

@@ -1,11 +1,11 @@
 import { act, screen, waitFor } from '@testing-library/react-native'
 
+import { MINUTE_MS } from '../../functions/durations'
 import { FakeNotifier } from '../fakes/FakeNotifier'
 import { listDishNames } from '../support/builders'
 import { addNineDailyReminders, addReminder } from '../support/reminderHelpers'
 import { enterText, pressControl, relaunchApp, renderApp } from '../support/renderApp'
 
-const MINUTE_MS = 60_000
 const DENIED_MESSAGE = 'Notifications are off for Okawari, so reminders can’t appear.'
 
 async function openReminders(options) {

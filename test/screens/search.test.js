@@ -1,6 +1,6 @@
 import { act, fireEventAsync, screen } from '@testing-library/react-native'
 
-import { addDish } from '../support/builders'
+import { addDish, addDishes } from '../support/builders'
 import { enterText, expectVisibleDishes, pressControl, renderApp } from '../support/renderApp'
 
 const LABELS = {
@@ -128,7 +128,7 @@ test('shows the year only on results from another year', async () => {
 })
 
 test('shows a lower bound as the count when there is another page', async () => {
-  await openSearch({ seed: device => Promise.all(Array.from({ length: 31 }, () => addDish(device))) })
+  await openSearch({ seed: device => addDishes(device, 31) })
 
   await enterText('Search dishes', 'curry')
 

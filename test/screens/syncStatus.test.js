@@ -1,13 +1,12 @@
 import { act, screen } from '@testing-library/react-native'
 
 import { ERROR_ATTEMPT_COUNT, MAX_RETRY_DELAY_MS } from '../../app/domain/retry'
+import { DAY_MS } from '../../functions/durations'
 import { ALL_REQUESTS } from '../fakes/FakeNetwork'
 import { addDish, createMediaItem } from '../support/builders'
 import { enterText, expectVisibleDishes, pressControl } from '../support/renderApp'
 import { renderSignedInApp } from '../support/renderSignedInApp'
 import { syncDevices } from '../support/syncHelpers'
-
-const DAY_MS = 24 * 60 * 60 * 1000
 
 test('acceptance: offline creation is pending until the network returns, then its photo is uploaded', async () => {
   const { device } = await renderSignedInApp()

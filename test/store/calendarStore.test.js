@@ -1,13 +1,12 @@
 import { autorun, when } from 'mobx'
 
 import { LIMIT_INCREMENT } from '../../app/store/DishListQuery'
+import { HOUR_MS } from '../../functions/durations'
 import { FakeClock } from '../fakes/FakeClock'
 import { addDish } from '../support/builders'
 import { registerCleanup } from '../support/cleanup'
 import { createTestDevice } from '../support/testDevice'
 import { setTimeZone } from '../support/timeZone'
-
-const HOUR_MS = 3_600_000
 
 function createDeviceAt(localTime) {
   return createTestDevice({ clock: new FakeClock(new Date(localTime).getTime()) })

@@ -1,8 +1,8 @@
 import { autorun, when } from 'mobx'
 
-import { addDish, createMediaItem, listDishNames } from '../support/builders'
+import { addDish, createLinkUrls, createMediaItem, createTagNames, listDishNames } from '../support/builders'
 import { registerCleanup } from '../support/cleanup'
-import { createLinkUrls, createTagNames, openNewDish, saveSession } from '../support/editorHelpers'
+import { openNewDish, saveSession } from '../support/editorHelpers'
 import { createTestDevice } from '../support/testDevice'
 
 function getFormErrors({ form }) {

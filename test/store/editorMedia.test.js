@@ -3,16 +3,16 @@ import fs from 'node:fs'
 import { when } from 'mobx'
 
 import { CORRUPT_CONTENT } from '../fakes/FakeMediaProcessor'
-import { addDish, createMediaItem, listDishNames } from '../support/builders'
+import { addDish, createPhotos, listDishNames } from '../support/builders'
+import { listStoredMediaFiles } from '../support/deviceFiles'
 import { openNewDish, pickAssets, saveSession } from '../support/editorHelpers'
-import { listStoredMediaFiles } from '../support/mediaFiles'
 import { createTestDevice } from '../support/testDevice'
 
 const FILES_PER_ITEM = 2
 
 async function openDishWithPhotos(photoCount) {
   const device = await createTestDevice()
-  const media = await Promise.all(Array.from({ length: photoCount }, () => createMediaItem(device)))
+  const media = await createPhotos(device, photoCount)
   const dish = await addDish(device, { media })
   return { device, dish, session: await device.editorStore.openSession({ dishId: dish.id }) }
 }

@@ -1,6 +1,6 @@
 import { FakeBackend } from '../fakes/FakeBackend'
-import { addDish, createMediaItem, editDish } from '../support/builders'
-import { createLinkUrls, createTagNames, pickAssets, saveSession } from '../support/editorHelpers'
+import { addDish, createLinkUrls, createMediaItem, createPhotos, createTagNames, editDish } from '../support/builders'
+import { pickAssets, saveSession } from '../support/editorHelpers'
 import { createSignedInDevice, syncDevices } from '../support/syncHelpers'
 import { createTestDevice } from '../support/testDevice'
 
@@ -72,7 +72,7 @@ test.each(['dishId', 'sourceDishId'])('no editor opens when %s names a deleted d
 describe('a dish that a merge took over its limits', () => {
   async function openOversizedDish() {
     const device = await createTestDevice()
-    const media = await Promise.all(Array.from({ length: 21 }, () => createMediaItem(device)))
+    const media = await createPhotos(device, 21)
     const dish = await addDish(device, { tagNames: createTagNames(16), linkUrls: createLinkUrls(11), media })
     return { device, session: await device.editorStore.openSession({ dishId: dish.id }) }
   }

@@ -1,10 +1,9 @@
 import { getMediaPath, MEDIA_VARIANTS } from '../../app/domain/mediaPaths'
 import { CLEANUP_DELAY_MS } from '../../app/media/MediaLibrary'
-import { readMediaContent } from '../support/backupHelpers'
 import { addDish, createMediaItem } from '../support/builders'
+import { listStoredMediaFiles, readMediaContent } from '../support/deviceFiles'
 import { pickAssets, resumeLatestDraft } from '../support/editorHelpers'
 import { failEachOperation, snapshotBeforeEachOperation } from '../support/failureInjection'
-import { listStoredMediaFiles } from '../support/mediaFiles'
 import { createTestDevice, launchDevice, restartDevice } from '../support/testDevice'
 
 const CURRY = { name: 'curry', tagNames: ['hot'], mediaContents: ['curry 1', 'curry 2'] }

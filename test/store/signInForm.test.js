@@ -1,5 +1,6 @@
 import { RESEND_COOLDOWN_MS, SignInForm } from '../../app/store/account/SignInForm'
 import { FakeBackend } from '../fakes/FakeBackend'
+import { toFullWidth } from '../support/signInInput'
 import { createSignedOutDevice, DEFAULT_EMAIL } from '../support/syncHelpers'
 
 let backend, device, clock, network, form
@@ -16,8 +17,6 @@ function submitEmail(emailText = DEFAULT_EMAIL) {
   form.setEmailText(emailText)
   return form.submitEmail()
 }
-
-const toFullWidth = code => code.replace(/\d/g, digit => '０１２３４５６７８９'[digit])
 
 test('shows the address in its normalized form', async () => {
   await submitEmail('　Ｃｏｏｋ＠Example.com ')

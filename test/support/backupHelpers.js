@@ -1,20 +1,19 @@
-import fs from 'node:fs'
-
 import JSZip from 'jszip'
 
 import { selectRecords } from '../../app/database/recordQueries'
-import { getMediaPath } from '../../app/domain/mediaPaths'
 import { ENTITIES } from '../../app/domain/records'
 import { toSyncedRecord } from '../../app/domain/tombstones'
 import { addDish, createMediaItem } from './builders'
+import { readMediaContent } from './deviceFiles'
 import { addReminder } from './reminderHelpers'
 
 /** Creates a backup on `device`, saves it, and resolves to the file's content. */
 export async function createBackupFile(device) {
   const { createFlow } = device.backupStore
   await createFlow.createBackup()
-  if (createFlow.step?.name !== 'ready')
+  if (createFlow.step?.name !== 'ready') {
     throw new Error(`Expected step ready, received ${JSON.stringify(createFlow.step)}`)
+  }
   await createFlow.saveArchive()
   await createFlow.closeFlow()
   return device.services.documentGateway.savedFiles.at(-1).content
@@ -51,12 +50,6 @@ export async function addSampleJournal(device) {
   return [curry, teriyaki, await addDish(device, { name: 'Toast', cookedOn: '2027-01-06' })]
 }
 
-/** Returns the content of a media item's full file, or `null`. */
-export function readMediaContent(device, media) {
-  const filePath = device.services.fileStorage.getAbsolutePath(getMediaPath(media, 'full'))
-  return fs.existsSync(filePath) ? fs.readFileSync(filePath, 'latin1') : null
-}
-
 /** Resolves to what two devices with the same journal have in common: live records, derived rows and media content. */
 export function readJournal(device) {
   return device.database.read(async session => {
@@ -72,17 +65,6 @@ export function readJournal(device) {
       mediaContents: journal.media.map(media => readMediaContent(device, media)),
     }
   })
-}
-
-/** Returns the path of every file in the device's storage and cache. */
-export function listDeviceFiles(device) {
-  const { storageDirectory, cacheDirectory } = device.services.fileStorage
-  return [storageDirectory, cacheDirectory]
-    .filter(directory => fs.existsSync(directory))
-    .flatMap(directory => fs.readdirSync(directory, { recursive: true, withFileTypes: true }))
-    .filter(entry => entry.isFile())
-    .map(entry => `${entry.parentPath}/${entry.name}`)
-    .sort()
 }
 
 /** Resolves to `{ entryName: Buffer }`, as read by jszip. */

@@ -17,9 +17,21 @@ export function buildDish(overrides) {
   }
 }
 
+export function createTagNames(count) {
+  return Array.from({ length: count }, (_, index) => `Tag ${index}`)
+}
+
+export function createLinkUrls(count) {
+  return Array.from({ length: count }, (_, index) => `https://example.com/${index}`)
+}
+
 /** Saves `buildDish(overrides)` on `device`, and resolves to the stored `Dish`. */
 export async function addDish(device, overrides) {
   return device.dishRepository.getDish(await device.dishRepository.saveDish(buildDish(overrides)))
+}
+
+export function addDishes(device, dishCount) {
+  return Promise.all(Array.from({ length: dishCount }, () => addDish(device)))
 }
 
 /** Saves a stored dish again with `changes` to its `DishInput`, as the editor would, and resolves to the result. */
@@ -44,6 +56,10 @@ export async function createMediaItem(
     await fileStorage.importFile(fileStorage.createTemporaryFile(content), getMediaPath(item, variant))
   }
   return item
+}
+
+export function createPhotos(device, photoCount) {
+  return Promise.all(Array.from({ length: photoCount }, () => createMediaItem(device)))
 }
 
 /** Resolves to the names of the dishes that pass `filter`, in journal order. */

@@ -23,11 +23,3 @@ export async function saveSession(device, session) {
   await session.saveDish()
   return device.dishRepository.getDish(session.dishId)
 }
-
-export function createTagNames(count) {
-  return Array.from({ length: count }, (_, index) => `Tag ${index}`)
-}
-
-export function createLinkUrls(count) {
-  return Array.from({ length: count }, (_, index) => `https://example.com/${index}`)
-}

@@ -17,6 +17,7 @@ const FILE_METHOD_NAMES = [
   'openWriter',
 ]
 const FILE_HANDLE_METHOD_NAMES = { openReader: ['read'], openWriter: ['write'] }
+const SQLITE_DEFAULT_MAX_PAGE_COUNT = 0xfffffffe
 
 /** Runs `action`, and calls `beforeOperation(methodName)` before each of the device's database and file operations. */
 export async function interceptOperations(device, action, beforeOperation) {
@@ -73,4 +74,12 @@ export async function snapshotBeforeEachOperation(device, action) {
     snapshots.push(services)
   })
   return snapshots
+}
+
+/** Makes every write that would grow the database fail with SQLITE_FULL. Resolves to the function that undoes this. */
+export async function fillDatabaseStorage({ database }) {
+  const setMaxPageCount = count => database.read(session => session.selectRows(`PRAGMA max_page_count = ${count}`))
+  // SQLite raises this limit to the current page count.
+  await setMaxPageCount(1)
+  return () => setMaxPageCount(SQLITE_DEFAULT_MAX_PAGE_COUNT)
 }

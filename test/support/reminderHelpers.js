@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto'
 
-export const EVERY_WEEKDAY = [1, 2, 3, 4, 5, 6, 7]
+const EVERY_WEEKDAY = [1, 2, 3, 4, 5, 6, 7]
 
 /** Returns a valid `Reminder`: Monday and Wednesday at 19:00. */
 export function buildReminder(overrides) {

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native'
 
-import { addDish, createMediaItem } from './builders'
+import { addDish, createPhotos } from './builders'
 import { pressControl, renderApp } from './renderApp'
 
 export async function renderNewDishEditor(options) {
@@ -12,7 +12,7 @@ export async function renderNewDishEditor(options) {
 
 export async function renderExistingDishEditor({ photoCount = 0, ...fields } = {}) {
   const seed = async seedDevice => {
-    const media = await Promise.all(Array.from({ length: photoCount }, () => createMediaItem(seedDevice)))
+    const media = await createPhotos(seedDevice, photoCount)
     await addDish(seedDevice, { ...fields, media })
   }
   const device = await renderApp({ seed })

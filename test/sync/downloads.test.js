@@ -1,6 +1,6 @@
 import { MEDIA_DIRECTORY } from '../../app/domain/mediaPaths'
 import { MAX_CONCURRENT_DOWNLOADS } from '../../app/sync/MediaDownloader'
-import { addDish, createMediaItem, editDish } from '../support/builders'
+import { addDish, createMediaItem, createPhotos, editDish } from '../support/builders'
 import { createSyncedPair, downloadContent, syncDevices } from '../support/syncHelpers'
 
 const PHOTO_COUNT = 12
@@ -11,7 +11,7 @@ beforeEach(async () => {
   ;({ deviceA, deviceB } = await createSyncedPair())
   syncStore = deviceB.syncStore
   network = deviceB.services.cloud.network
-  const media = await Promise.all(Array.from({ length: PHOTO_COUNT }, () => createMediaItem(deviceA)))
+  const media = await createPhotos(deviceA, PHOTO_COUNT)
   dish = await addDish(deviceA, { media })
   photo = media[0]
   await syncDevices(deviceA, deviceB)

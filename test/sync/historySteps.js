@@ -1,13 +1,13 @@
 import fc from 'fast-check'
 
 import { purgeDeletedRecords } from '../../app/database/purge'
+import { DAY_MS } from '../../functions/durations'
 import { ALL_REQUESTS } from '../fakes/FakeNetwork'
 import { addDish, editDish } from '../support/builders'
 import { shiftClock, signInDevice, waitUntilIdle } from '../support/syncHelpers'
 import { restartDevice } from '../support/testDevice'
 
 export const DEVICE_COUNT = 3
-const DAY_MS = 86_400_000
 
 async function pickDish(device, index) {
   const dishes = await device.dishRepository.listDishes({}, { limit: 100 })

@@ -2,6 +2,7 @@ import { getRecord } from '../../app/database/recordQueries'
 import { CloudError } from '../../app/domain/cloudError'
 import { MEDIA_DIRECTORY } from '../../app/domain/mediaPaths'
 import { PUSH_BATCH_SIZE } from '../../app/sync/RecordPusher'
+import { DAY_MS } from '../../functions/durations'
 import { addDish, createMediaItem, editDish, listDishNames } from '../support/builders'
 import {
   createSignedOutDevice,
@@ -12,8 +13,6 @@ import {
   syncDevices,
 } from '../support/syncHelpers'
 import { createTestDevice } from '../support/testDevice'
-
-const DAY_MS = 86_400_000
 
 function readRow(device, entity, id) {
   return device.database.read(session => getRecord(session, entity, id))

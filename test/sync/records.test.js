@@ -1,7 +1,6 @@
-import { addDish, createMediaItem, editDish, listDishNames, toDishInput } from '../support/builders'
+import { HOUR_MS } from '../../functions/durations'
+import { addDish, createMediaItem, createPhotos, editDish, listDishNames, toDishInput } from '../support/builders'
 import { createSyncedPair, downloadContent, shiftClock, syncDevices } from '../support/syncHelpers'
-
-const HOUR_MS = 3_600_000
 
 let backend, deviceA, deviceB, uid
 
@@ -150,7 +149,7 @@ test('merged edits that exceed the limits are all kept, and the dish can still b
   const dish = await addSyncedDish()
   for (const [prefix, device] of Object.entries({ a: deviceA, b: deviceB })) {
     await editDish(device, dish.id, {
-      media: await Promise.all(Array.from({ length: 20 }, () => createMediaItem(device))),
+      media: await createPhotos(device, 20),
       tagNames: Array.from({ length: 15 }, (_, index) => `${prefix}${index}`),
       linkUrls: Array.from({ length: 10 }, (_, index) => `https://example.com/${prefix}${index}`),
     })

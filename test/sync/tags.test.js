@@ -1,8 +1,7 @@
+import { DAY_MS } from '../../functions/durations'
 import { FakeBackend } from '../fakes/FakeBackend'
 import { addDish, editDish, toDishInput } from '../support/builders'
 import { createSignedInDevice, DEFAULT_EMAIL, shiftClock, syncDevices } from '../support/syncHelpers'
-
-const DAY_MS = 86_400_000
 
 let backend, deviceA, deviceB, deviceC
 

@@ -1,4 +1,5 @@
 import { SYNC_AFTER_WRITE_DELAY_MS } from '../../app/sync/SyncEngine'
+import { HOUR_MS } from '../../functions/durations'
 import { FakeBackend } from '../fakes/FakeBackend'
 import { ALL_REQUESTS } from '../fakes/FakeNetwork'
 import { addDish, createMediaItem, listDishNames } from '../support/builders'
@@ -9,7 +10,7 @@ import { createTestDevice, restartDevice } from '../support/testDevice'
 async function exerciseApp(device) {
   const { clock, appLifecycle, connectivity } = device.services
   await addDish(device, { media: [await createMediaItem(device)] })
-  await clock.advanceTime(3_600_000)
+  await clock.advanceTime(HOUR_MS)
   await appLifecycle.emit('background')
   await appLifecycle.emit('foreground')
   await connectivity.setOnline(true)
@@ -92,7 +93,7 @@ describe('signed in', () => {
     await syncDevices(deviceA)
     cloud.network.requestNames = []
 
-    await clock.advanceTime(3_600_000)
+    await clock.advanceTime(HOUR_MS)
 
     expect(cloud.network.requestNames).toEqual([])
   })

@@ -8,6 +8,7 @@ import { findSignInCode } from '../../../dev/backend/mailbox'
 import { FakeSettingsStorage } from '../../fakes/FakeSettingsStorage'
 import { NodeFileStorage } from '../../fakes/NodeFileStorage'
 import { createTemporaryDirectory, registerCleanup } from '../../support/cleanup'
+import { generateEmail } from '../../support/signInInput'
 import { readMailText } from '../servers/smtpServer'
 import { EMULATOR_PORTS, HOST, PROJECT_ID } from '../settings'
 import { NodeFileTransfer } from './NodeFileTransfer'
@@ -49,10 +50,6 @@ export async function restartCloud(cloud, options) {
 /** Resolves to the first value that `auth.subscribe` reports. */
 export function waitForStoredUser(cloud) {
   return new Promise(resolve => cloud.auth.subscribe(resolve))
-}
-
-export function generateEmail() {
-  return `${randomUUID()}@example.com`
 }
 
 export function getLastSignInCode(email) {
