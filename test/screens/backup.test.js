@@ -3,11 +3,12 @@ import { fileURLToPath } from 'node:url'
 
 import { act, screen, waitFor } from '@testing-library/react-native'
 
+import { getMediaPath } from '../../app/domain/mediaPaths'
 import { NOTICE_DISH_COUNT } from '../../app/store/BackupStore'
 import { FakeBackend } from '../fakes/FakeBackend'
 import { ALL_REQUESTS } from '../fakes/FakeNetwork'
 import { addSampleJournal, createBackupFile, readJournal } from '../support/backupHelpers'
-import { addDish, addDishes, listDishNames } from '../support/builders'
+import { addDish, addDishes, createPhotos, listDishNames } from '../support/builders'
 import { readMediaContent } from '../support/deviceFiles'
 import { expectVisibleDishes, pressControl, renderApp } from '../support/renderApp'
 import { createSignedInDevice, signInDevice, syncDevices } from '../support/syncHelpers'
@@ -160,6 +161,35 @@ test('says how much more space a backup needs', async () => {
   await pressControl(/^Create backup,/)
 
   expect(await screen.findByText(/needs 15 MB more free space/)).toBeOnTheScreen()
+})
+
+describe('when a photo’s file is missing', () => {
+  async function openBackupWithMissingFile() {
+    const seed = async seedDevice => {
+      const { media } = await addDish(seedDevice, { media: await createPhotos(seedDevice, 2) })
+      await seedDevice.services.fileStorage.deleteFile(getMediaPath(media[0], 'full'))
+    }
+    const device = await renderApp({ seed })
+    await openBackupScreen()
+    return device
+  }
+
+  test('the backup gives the count', async () => {
+    await openBackupWithMissingFile()
+
+    await pressControl(/^Create backup,/)
+
+    expect(await screen.findByText(/^1 photo or video isn’t on this phone/)).toBeOnTheScreen()
+  })
+
+  test('the restore of that backup gives the count', async () => {
+    await shareBackup(await openBackupWithMissingFile())
+
+    await requestReplace()
+    await pressControl('Replace journal')
+
+    expect(await screen.findByText('1 photo or video wasn’t in the backup.')).toBeOnTheScreen()
+  })
 })
 
 test('says that a backup was created without a sync', async () => {

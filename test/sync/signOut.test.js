@@ -1,7 +1,13 @@
 import { MEDIA_DIRECTORY } from '../../app/domain/mediaPaths'
 import { ALL_REQUESTS } from '../fakes/FakeNetwork'
 import { addDish, createMediaItem, editDish, listDishNames } from '../support/builders'
-import { createSyncedPair, signInDevice, submitSignInCode, syncDevices } from '../support/syncHelpers'
+import {
+  createSignedInDevice,
+  createSyncedPair,
+  signInDevice,
+  submitSignInCode,
+  syncDevices,
+} from '../support/syncHelpers'
 
 const OTHER_EMAIL = 'other@example.com'
 
@@ -69,6 +75,16 @@ describe('signing in to another account with a kept copy', () => {
     await submitSignInCode(deviceB, backend, OTHER_EMAIL)
 
     expect([accountStore.isMergeChoicePending, accountStore.hasOtherAccountDishes]).toEqual([true, true])
+  })
+
+  test("pulls from the first revision, whatever the previous account's cursor was", async () => {
+    const otherDevice = await createSignedInDevice(backend, OTHER_EMAIL)
+    await addDish(otherDevice, { name: 'Soup' })
+    await syncDevices(otherDevice)
+
+    await signInDevice(deviceB, backend, { email: OTHER_EMAIL, shouldMerge: false })
+
+    expect(await listDishNames(deviceB)).toContain('Soup')
   })
 
   test('merging uploads every local file again', async () => {
