@@ -52,7 +52,7 @@ class SignInCodeStore {
     return code
   }
 
-  /** Uses up the code of `email`, or rejects with `invalidCode` or `expiredCode`. */
+  /** Verifies and invalidates the code of `email`, or rejects with `invalidCode` or `expiredCode`. */
   async consumeCode(email, code) {
     const reference = this.#getCodeReference(email)
     // The reason is returned, because throwing would roll back the count of failed attempts.

@@ -42,7 +42,7 @@ async function findOrCreateUser(context, email) {
   const user = await context.auth.getUserByEmail(email).catch(ignoreMissingUser)
   if (user?.emailVerified && !(await hasDeletionStarted(context, user.uid))) return user
   // Anyone may have registered an unverified address. A new uid leaves their password and tokens without access.
-  // The old uid's data is left to the purge, because deleting it can take longer than a sign-in may.
+  // The old uid's data is left to the purge, because deleting it can exceed the timeout of a sign-in.
   if (user) {
     await startDeletion(context, user.uid)
     await context.auth.deleteUser(user.uid).catch(ignoreMissingUser)

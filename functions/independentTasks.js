@@ -5,7 +5,7 @@ async function forEachIndependently(items, task) {
   throwCollectedErrors(errors)
 }
 
-/** Like `Promise.all`, but waits for every promise, because a function loses its CPU once it has answered. */
+/** Like `Promise.all`, but waits for every promise, because a function's CPU is throttled after its response. */
 async function waitForAll(promises) {
   const outcomes = await Promise.allSettled(promises)
   throwCollectedErrors(outcomes.filter(outcome => outcome.status === 'rejected').map(outcome => outcome.reason))

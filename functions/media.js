@@ -4,6 +4,7 @@ const { hasDeletionStarted } = require('./accounts')
 const { authenticateRequest } = require('./authenticateRequest')
 const { getObjectKey, isMediaKey } = require('./objectKeys')
 
+// Equals MAX_STORED_FILE_BYTES in app/domain/limits.js.
 const MAX_FILE_BYTES = 30_000_000
 
 function sendError(response, status, message) {

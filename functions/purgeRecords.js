@@ -61,7 +61,8 @@ function purgeAccountDocuments({ firestore, storage }, { uid, references, cutoff
     // A push may have replaced a document since the query.
     const snapshots = await transaction.getAll(...references)
     const dueSnapshots = snapshots.filter(snapshot => snapshot.get('receivedAt')?.toDate() <= cutoffDate)
-    const orphans = (await Promise.all(dueSnapshots.map(due => findOrphans(transaction, account, due)))).flat()
+    const orphanLists = await Promise.all(dueSnapshots.map(snapshot => findOrphans(transaction, account, snapshot)))
+    const orphans = orphanLists.flat()
 
     if (orphans.length > 0) await writeOrphanTombstones(transaction, account, orphans)
     for (const snapshot of dueSnapshots) {
@@ -69,7 +70,7 @@ function purgeAccountDocuments({ firestore, storage }, { uid, references, cutoff
       else transaction.update(snapshot.ref, { receivedAt: FieldValue.delete() })
     }
 
-    // The files go while the transaction locks their records, so a push that revives one uploads it afterwards.
+    // The transaction still locks these records, so a push that undeletes one uploads its files after this deletion.
     const purgedSnapshots = [...dueSnapshots.filter(isDeleted), ...orphans.map(orphan => orphan.child)]
     const purgedMedia = purgedSnapshots.filter(snapshot => getEntity(snapshot) === 'media')
     const objectKeys = purgedMedia.flatMap(media => getMediaObjectKeys(uid, media.id))
@@ -77,7 +78,7 @@ function purgeAccountDocuments({ firestore, storage }, { uid, references, cutoff
   })
 }
 
-/** Yields the due documents page by page. The cursor passes those whose purge failed, which stay due. */
+/** Yields the due documents page by page. The cursor skips those whose purge failed, which stay due. */
 async function* listDuePages(firestore, cutoffDate) {
   for (const entity of ENTITIES) {
     const dueQuery = firestore.collectionGroup(entity).where('receivedAt', '<=', cutoffDate)
@@ -100,7 +101,7 @@ function purgePage(context, snapshots, cutoffDate) {
   )
 }
 
-/** Shrinks deleted records and orphans to tombstones, and deletes their files, 30 days after the server got them. */
+/** Replaces deleted records and orphans with tombstones, and deletes their files, 30 days after `receivedAt`. */
 function purgeRecords(context) {
   const cutoffDate = new Date(Date.now() - RETENTION_MS)
   const pages = listDuePages(context.firestore, cutoffDate)

@@ -7,7 +7,7 @@ function buildEnglishMail(code) {
       'Enter this code in Okawari to sign in:',
       code,
       `It works once, for ${CODE_LIFETIME_MINUTES} minutes. Do not share it with anyone.`,
-      'If you did not ask for a code, you can ignore this e-mail.',
+      'If you did not ask for a code, you can ignore this email.',
     ].join('\n\n'),
   }
 }

@@ -1,7 +1,7 @@
 const { HttpsError } = require('firebase-functions/https')
 const { z } = require('zod')
 
-const STATUS_CODES = {
+const STATUSES_BY_REASON = {
   invalidEmail: 'invalid-argument',
   invalidCode: 'invalid-argument',
   expiredCode: 'failed-precondition',
@@ -18,7 +18,7 @@ const codeSchema = z
 
 /** `reason` becomes the code of the app's `CloudError`. */
 function createSignInError(reason) {
-  return new HttpsError(STATUS_CODES[reason], `Sign-in refused: ${reason}`, { reason })
+  return new HttpsError(STATUSES_BY_REASON[reason], `Sign-in refused: ${reason}`, { reason })
 }
 
 function parseEmail(request) {
@@ -41,7 +41,7 @@ function getIpv6Prefix(address) {
 
 /** Returns the caller's IPv4 address, or the /64 prefix of its IPv6 address, all of which one subscriber holds. */
 function getCallerAddress(request) {
-  // Google's front end appends the address that it saw. Earlier entries are the caller's own claim.
+  // Google's front end appends the peer address. Earlier entries come from the caller, and can be forged.
   const forwardedAddresses = request.rawRequest.get('X-Forwarded-For') ?? ''
   const address = forwardedAddresses.split(',').at(-1).trim()
   return address.includes('.') ? address : getIpv6Prefix(address)

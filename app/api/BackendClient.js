@@ -17,13 +17,13 @@ export class BackendClient {
 
   /**
    * Calls `sendRequest` with a signal that aborts after `timeoutMs` or with `signal`. The result rejects at that moment
-   * even if `sendRequest` ignores its signal, as the Firebase SDK has to.
+   * even if `sendRequest` ignores its signal, as Firebase SDK calls do.
    */
   async runRequest(sendRequest, { timeoutMs = this.timeouts.requestMs, signal } = {}) {
     if (signal?.aborted) throw new CloudError('unreachable', 'Request aborted before it was sent')
     const controller = new AbortController()
     const abortRequest = () => controller.abort()
-    const interruption = new Promise((_, reject) => {
+    const abortRejection = new Promise((_, reject) => {
       controller.signal.addEventListener('abort', () => {
         const message = signal?.aborted ? 'Request aborted' : `Request timed out after ${timeoutMs} ms`
         reject(new CloudError('unreachable', message))
@@ -32,7 +32,7 @@ export class BackendClient {
     const timer = setTimeout(abortRequest, timeoutMs)
     signal?.addEventListener('abort', abortRequest)
     try {
-      return await Promise.race([sendRequest(controller.signal), interruption])
+      return await Promise.race([sendRequest(controller.signal), abortRejection])
     } catch (error) {
       throw toCloudError(error)
     } finally {
@@ -47,7 +47,7 @@ export class BackendClient {
     try {
       return await this.#runWithIdToken(user, sendRequest, options)
     } catch (error) {
-      // The rules and the token refresh answer for a deleted account as they do for a bad record or a revoked session.
+      // The rules and the token refresh answer for a deleted account as for an invalid record or a revoked session.
       const isDenied = error.code === 'refused' || error.code === 'unauthenticated'
       if (isDenied && (await this.isAccountDeleted(user.uid))) {
         throw new CloudError('accountDeleted', `Account ${user.uid} was deleted`, { cause: error })

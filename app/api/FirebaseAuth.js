@@ -4,7 +4,7 @@ function toUser({ uid, email }) {
   return { uid, email }
 }
 
-/** The `Auth` service: an e-mailed code is exchanged for a Firebase custom token. */
+/** The `Auth` service: an emailed code is exchanged for a Firebase custom token. */
 export class FirebaseAuth {
   constructor({ auth, client, timeouts }) {
     this.auth = auth
@@ -37,9 +37,9 @@ export class FirebaseAuth {
     try {
       await this.client.runUserRequest(() => this.client.callFunction('deleteAccount', null, options), options)
     } catch (error) {
-      // Another device or an earlier call was first.
+      // Another device or an earlier call has already deleted the account.
       if (error.code === 'accountDeleted') return
-      // The deletion of a large account outlasts the timeout. Once it has started, the server finishes it alone.
+      // The deletion of a large account can exceed the timeout. The server finishes a deletion that has started.
       if (error.code === 'unreachable' && (await this.isAccountDeleted(uid))) return
       throw error
     }

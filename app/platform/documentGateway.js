@@ -32,7 +32,7 @@ async function copyToDirectory(file, directory) {
   try {
     await file.copy(directory, { overwrite: true })
   } catch (error) {
-    // A truncated copy would pass for a complete one. A failed clean-up must not hide `error`.
+    // A truncated copy could be mistaken for a complete one. A failed clean-up must not hide `error`.
     await Promise.allSettled([deleteDirectoryEntry(directory, file.name)])
     throw error
   }

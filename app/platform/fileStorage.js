@@ -42,7 +42,7 @@ export const fileStorage = {
   getFreeBytes: getFreeDiskStorageAsync,
 
   // The next four use the legacy API, which works on a native thread. `size`, `delete` and `list` of the current API are
-  // synchronous, and would freeze the interface over a journal's thousands of files.
+  // synchronous, and would block the JavaScript thread for a journal with thousands of files.
   async getFileSize(path) {
     const { exists, size } = await getInfoAsync(getUri(path))
     return exists ? size : null

@@ -1,6 +1,6 @@
 /**
  * Settles as the promise from `startOperation` does, or rejects as soon as `signal` is aborted. On Android, the promise
- * of a cancelled download or video compression can stay pending for ever.
+ * of a cancelled download or video compression can stay pending indefinitely.
  */
 export function rejectOnAbort(signal, startOperation) {
   return new Promise((resolve, reject) => {

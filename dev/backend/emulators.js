@@ -8,7 +8,7 @@ const { ROOT_DIRECTORY } = require('./directories')
 const { waitForServer } = require('./waitForServer')
 
 // `emulators:exec` runs this command once the emulators are ready, and shuts them down when it ends. It ends when its
-// standard input closes, which also happens if this process is killed, so no emulator is left behind.
+// standard input closes, which also happens if this process is killed, so no emulator process is orphaned.
 const READY_FILE_NAME = 'ready'
 const KEEP_ALIVE_COMMAND = `node -e "fs.writeFileSync('${READY_FILE_NAME}', ''); process.stdin.resume()"`
 
@@ -52,7 +52,7 @@ function getEmulatorPorts(portOffset) {
 /**
  * Starts empty Auth, Firestore and Functions emulators.
  * @param {object} options
- * @param {string} options.projectId Starts with "demo-", which keeps the CLI away from real projects.
+ * @param {string} options.projectId Starts with "demo-", so that the CLI contacts no real project.
  * @param {string} options.functionsDirectory The package that exports the functions.
  * @param {string} options.workingDirectory Receives the generated configuration and the logs.
  * @param {number} [options.portOffset] Added to the ports of firebase.json, so that several sets can run at once.

@@ -6,12 +6,12 @@ const MIN_SWIPE_PX = 40
 /** Makes a mouse drag turn the page, as touch and wheel already do. Returns the function that removes the listeners. */
 function enableMouseSwipe(element) {
   const subscription = new AbortController()
-  const listen = (type, listener) =>
+  const addListener = (type, listener) =>
     element.addEventListener(type, listener, { capture: true, signal: subscription.signal })
   let startX = null
-  listen('dragstart', event => event.preventDefault())
-  listen('mousedown', event => (startX = event.clientX))
-  listen('click', event => {
+  addListener('dragstart', event => event.preventDefault())
+  addListener('mousedown', event => (startX = event.clientX))
+  addListener('click', event => {
     const distance = startX === null ? 0 : startX - event.clientX
     startX = null
     if (Math.abs(distance) < MIN_SWIPE_PX) return

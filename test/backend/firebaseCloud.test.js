@@ -1,5 +1,5 @@
 import {
-  buildItem,
+  buildPushItem,
   downloadBytes,
   expectCloudError,
   expectEveryRequestToFail,
@@ -41,7 +41,7 @@ describe('a signed-out client', () => {
   })
 })
 
-describe.each(['down', 'silent'])('with the backend %s', mode => {
+describe.each(['down', 'unresponsive'])('with the backend %s', mode => {
   let proxy
   let options
   let signedInCloud
@@ -89,7 +89,7 @@ describe('an invalid document on the server', () => {
 
   beforeEach(async () => {
     cloud = await createSignedInCloud()
-    await pushItems(cloud, [buildItem('dishes', { id: 'a' }), buildItem('dishes', { id: 'b' })])
+    await pushItems(cloud, [buildPushItem('dishes', { id: 'a' }), buildPushItem('dishes', { id: 'b' })])
     await adminFirestore.doc(`users/${cloud.uid}/dishes/a`).update({ cookedOn: '2027-02-31' })
   })
 
@@ -101,11 +101,11 @@ describe('an invalid document on the server', () => {
   })
 
   test('is not returned to an older push', async () => {
-    await expectCloudError(pushItems(cloud, [buildItem('dishes', { id: 'a', updatedAt: 1 })]), 'refused')
+    await expectCloudError(pushItems(cloud, [buildPushItem('dishes', { id: 'a', updatedAt: 1 })]), 'refused')
   })
 
   test('is replaced by a newer push', async () => {
-    await pushItems(cloud, [buildItem('dishes', { id: 'a', updatedAt: 2_000 })])
+    await pushItems(cloud, [buildPushItem('dishes', { id: 'a', updatedAt: 2_000 })])
 
     expect(await pullRecords(cloud, 'dishes')).toMatchObject([{ id: 'b' }, { id: 'a' }])
   })

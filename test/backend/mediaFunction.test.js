@@ -7,7 +7,7 @@ import { generateEmail } from '../support/signInInput'
 import { adminAuth } from './support/admin'
 import { createCloud, createSignedInCloud, FUNCTIONS_URL, revokeSessions } from './support/clients'
 
-const KEY = 'media-1.full'
+const MEDIA_KEY = 'media-1.full'
 
 let cloud
 let idToken
@@ -17,7 +17,12 @@ beforeEach(async () => {
   idToken = await cloud.firebaseAuth.currentUser.getIdToken()
 })
 
-function sendMediaRequest({ method, mediaPath = KEY, token, body = method === 'PUT' ? 'new content' : undefined }) {
+function sendMediaRequest({
+  method,
+  mediaPath = MEDIA_KEY,
+  token,
+  body = method === 'PUT' ? 'new content' : undefined,
+}) {
   const headers = { 'Content-Type': 'application/octet-stream', ...(token && { Authorization: `Bearer ${token}` }) }
   return fetch(`${FUNCTIONS_URL}/media/${mediaPath}`, { method, headers, body })
 }
@@ -41,7 +46,7 @@ test('refuses a revoked token, which the client reports as unauthenticated', asy
   await revokeSessions(cloud.uid)
 
   await expectStatusOfEveryMethod({ token: idToken }, 401)
-  await expectCloudError(uploadContent(cloud, KEY), 'unauthenticated')
+  await expectCloudError(uploadContent(cloud, MEDIA_KEY), 'unauthenticated')
 })
 
 test('asks for the revocation check, which only the emulator makes by default', async () => {
@@ -60,13 +65,16 @@ test('refuses a token that does not come from a sign-in by code', async () => {
 
 test("refuses another user's key", async () => {
   const otherCloud = await createSignedInCloud()
-  await uploadContent(otherCloud, KEY, 'private content')
+  await uploadContent(otherCloud, MEDIA_KEY, 'private content')
 
-  for (const mediaPath of [`users/${otherCloud.uid}/${KEY}`, encodeURIComponent(`../${otherCloud.uid}/${KEY}`)]) {
+  for (const mediaPath of [
+    `users/${otherCloud.uid}/${MEDIA_KEY}`,
+    encodeURIComponent(`../${otherCloud.uid}/${MEDIA_KEY}`),
+  ]) {
     await expectStatusOfEveryMethod({ mediaPath, token: idToken }, 400)
   }
 
-  expect(String(await downloadBytes(otherCloud, KEY))).toBe('private content')
+  expect(String(await downloadBytes(otherCloud, MEDIA_KEY))).toBe('private content')
 })
 
 test('refuses an oversized body, and names the limit', async () => {
@@ -83,7 +91,7 @@ test('refuses other methods', async () => {
 })
 
 test('forbids caching a downloaded file', async () => {
-  await uploadContent(cloud, KEY)
+  await uploadContent(cloud, MEDIA_KEY)
 
   const response = await sendMediaRequest({ method: 'GET', token: idToken })
 

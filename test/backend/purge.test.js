@@ -4,7 +4,7 @@ import { purgeExpiredData } from '../../functions'
 import { DAY_MS, HOUR_MS } from '../../functions/durations'
 import { S3Storage } from '../../functions/S3Storage'
 import {
-  buildItem,
+  buildPushItem,
   buildRecord,
   buildTombstone,
   pullRecords,
@@ -33,7 +33,7 @@ beforeEach(async () => {
 })
 
 function pushEntities(entities, overrides) {
-  const items = entities.map(entity => buildItem(entity, overrides))
+  const items = entities.map(entity => buildPushItem(entity, overrides))
   return pushItems(cloud, items)
 }
 
@@ -96,7 +96,9 @@ describe('deleted records', () => {
 
   test('are purged across pages and accounts', async () => {
     const clouds = [cloud, await createSignedInCloud()]
-    const items = Array.from({ length: 60 }, (_, index) => buildItem('dishes', { ...DELETION, id: `dish-${index}` }))
+    const items = Array.from({ length: 60 }, (_, index) =>
+      buildPushItem('dishes', { ...DELETION, id: `dish-${index}` }),
+    )
     for (const accountCloud of clouds) await pushItems(accountCloud, items)
 
     await runPurgeAfterDays(30)
@@ -181,7 +183,7 @@ describe('live children of a purged dish', () => {
 })
 
 describe('account deletions', () => {
-  test('are run again and forgotten after a day', async () => {
+  test('are run again after a day, and lose their document', async () => {
     await pushEntities(ENTITIES)
     await markAccountDeleted(cloud.uid, Date.now() - DAY_MS)
 
@@ -229,7 +231,8 @@ describe("when one account's files cannot be deleted", () => {
   afterEach(() => jest.restoreAllMocks())
 
   test("other accounts' records are purged", async () => {
-    for (const accountCloud of [failingCloud, otherCloud]) await pushItems(accountCloud, [buildItem('media', DELETION)])
+    for (const accountCloud of [failingCloud, otherCloud])
+      await pushItems(accountCloud, [buildPushItem('media', DELETION)])
 
     await expect(runPurgeAfterDays(30)).rejects.toThrow('AccessDenied')
 
@@ -245,7 +248,7 @@ describe("when one account's files cannot be deleted", () => {
   })
 
   test.each([
-    ['a deleted record', () => pushItems(failingCloud, [buildItem('media', DELETION)])],
+    ['a deleted record', () => pushItems(failingCloud, [buildPushItem('media', DELETION)])],
     ['a deleted account', () => markAccountDeleted(failingCloud.uid, Date.now() - DAY_MS)],
   ])('the next run deletes the files of %s', async (_, deleteData) => {
     await deleteData()

@@ -41,7 +41,7 @@ export function buildTombstone(entity, overrides) {
 }
 
 /** Returns an item for `pushRecords`. */
-export function buildItem(entity, overrides) {
+export function buildPushItem(entity, overrides) {
   return { entity, record: buildRecord(entity, overrides) }
 }
 
@@ -74,7 +74,7 @@ export async function expectCloudError(promise, code) {
 
 /** Calls each method of `RecordStore` and `MediaStore` with valid arguments. */
 export async function expectEveryRequestToFail(cloud, code) {
-  await expectCloudError(pushItems(cloud, [buildItem('dishes')]), code)
+  await expectCloudError(pushItems(cloud, [buildPushItem('dishes')]), code)
   await expectCloudError(cloud.recordStore.getRevisionCounter(cloud.uid), code)
   await expectCloudError(pullPage(cloud, 'dishes'), code)
   await expectCloudError(uploadContent(cloud, 'media-1.full'), code)

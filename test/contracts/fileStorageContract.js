@@ -1,5 +1,5 @@
 /**
- * The behaviour of every `FileStorage`. `createSubject` returns an empty `fileStorage`, and `createTemporaryFile`, which
+ * The behavior of every `FileStorage`. `createSubject` returns an empty `fileStorage`, and `createTemporaryFile`, which
  * writes its argument to the cache and returns the file's URI.
  */
 export function describeFileStorageContract(createSubject) {

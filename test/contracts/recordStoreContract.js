@@ -2,7 +2,7 @@ import { MAX_NOTES_LENGTH } from '../../app/domain/limits'
 import { ENTITIES } from '../../app/domain/records'
 import { PUSH_BATCH_SIZE } from '../../app/sync/RecordPusher'
 import {
-  buildItem,
+  buildPushItem,
   buildRecord,
   buildTombstone,
   expectCloudError,
@@ -12,7 +12,7 @@ import {
 } from './cloudHelpers'
 
 function buildDishItems(dishIds) {
-  return dishIds.map(id => buildItem('dishes', { id }))
+  return dishIds.map(id => buildPushItem('dishes', { id }))
 }
 
 /** `createSignedInCloud` resolves to the `Cloud` of a new account on one backend, with its `uid` and `fileStorage`. */
@@ -41,16 +41,16 @@ export function describeRecordStoreContract(createSignedInCloud) {
     })
 
     test('increments the revision counter once for each push', async () => {
-      const firstReply = await pushItems(cloud, [buildItem('dishes'), buildItem('media')])
-      const secondReply = await pushItems(cloud, [buildItem('tags')])
+      const firstReply = await pushItems(cloud, [buildPushItem('dishes'), buildPushItem('media')])
+      const secondReply = await pushItems(cloud, [buildPushItem('tags')])
 
       expect([firstReply.revision, secondReply.revision]).toEqual([1, 2])
       expect(await cloud.recordStore.getRevisionCounter(cloud.uid)).toBe(2)
     })
 
     test('replaces a record with a newer one', async () => {
-      await pushItems(cloud, [buildItem('dishes')])
-      const newerItem = buildItem('dishes', { name: 'Curry', updatedAt: 1_001 })
+      await pushItems(cloud, [buildPushItem('dishes')])
+      const newerItem = buildPushItem('dishes', { name: 'Curry', updatedAt: 1_001 })
 
       const { results } = await pushItems(cloud, [newerItem])
 
@@ -62,9 +62,9 @@ export function describeRecordStoreContract(createSignedInCloud) {
       ['an older', 999],
       ['an equal', 1_000],
     ])("answers %s updatedAt with the server's record and writes nothing", async (_, updatedAt) => {
-      await pushItems(cloud, [buildItem('dishes')])
+      await pushItems(cloud, [buildPushItem('dishes')])
 
-      const reply = await pushItems(cloud, [buildItem('dishes', { name: 'Curry', updatedAt })])
+      const reply = await pushItems(cloud, [buildPushItem('dishes', { name: 'Curry', updatedAt })])
 
       expect(reply).toEqual({ revision: null, results: [{ isWritten: false, record: buildRecord('dishes') }] })
       expect(await cloud.recordStore.getRevisionCounter(cloud.uid)).toBe(1)
@@ -85,7 +85,7 @@ export function describeRecordStoreContract(createSignedInCloud) {
       ['the records with the most fields', 'media', {}],
     ])('accepts a full batch of %s', async (_description, entity, overrides) => {
       const items = Array.from({ length: PUSH_BATCH_SIZE }, (_, index) =>
-        buildItem(entity, { ...overrides, id: `record-${index}` }),
+        buildPushItem(entity, { ...overrides, id: `record-${index}` }),
       )
 
       await pushItems(cloud, items)
@@ -99,7 +99,7 @@ export function describeRecordStoreContract(createSignedInCloud) {
     ])('reports that a live record replaced %s', async (_, record) => {
       await pushItems(cloud, [{ entity: 'media', record }])
 
-      const { results } = await pushItems(cloud, [buildItem('media', { updatedAt: 3_000 })])
+      const { results } = await pushItems(cloud, [buildPushItem('media', { updatedAt: 3_000 })])
 
       expect(results).toEqual([{ isWritten: true, hasReplacedDeletion: true }])
     })
@@ -110,7 +110,7 @@ export function describeRecordStoreContract(createSignedInCloud) {
       ['an undefined field', { notes: undefined }],
       ['a path as its id', { id: 'dish/1' }],
     ])('refuses a whole push when one record has %s', async (_, overrides) => {
-      await expectCloudError(pushItems(cloud, [buildItem('tags'), buildItem('dishes', overrides)]), 'refused')
+      await expectCloudError(pushItems(cloud, [buildPushItem('tags'), buildPushItem('dishes', overrides)]), 'refused')
 
       expect(await pullRecords(cloud, 'tags')).toEqual([])
     })
@@ -122,7 +122,7 @@ export function describeRecordStoreContract(createSignedInCloud) {
     })
 
     test('keeps the newest of concurrent versions of one record', async () => {
-      const items = [3_000, 1_000, 2_000].map(updatedAt => buildItem('dishes', { updatedAt }))
+      const items = [3_000, 1_000, 2_000].map(updatedAt => buildPushItem('dishes', { updatedAt }))
 
       await Promise.all(items.map(item => pushItems(cloud, [item])))
 
@@ -149,7 +149,7 @@ export function describeRecordStoreContract(createSignedInCloud) {
     test("refuses another account's uid", async () => {
       const otherCloud = { ...(await createSignedInCloud()), uid: cloud.uid }
 
-      await expectCloudError(pushItems(otherCloud, [buildItem('dishes')]), 'refused')
+      await expectCloudError(pushItems(otherCloud, [buildPushItem('dishes')]), 'refused')
       await expectCloudError(pullPage(otherCloud, 'dishes'), 'refused')
     })
   })

@@ -45,7 +45,7 @@ export class FakeNetwork {
   }
 
   /** The server handles the requests, but the device sees them fail. */
-  loseReplies(requestName) {
+  dropReplies(requestName) {
     this.interceptRequests(requestName, async handleRequest => {
       await handleRequest()
       throw new CloudError('unreachable', `Injected loss of the reply to ${requestName}`)

@@ -61,7 +61,7 @@ test('after a failed deletion the journal is intact and still syncs', async () =
 })
 
 test('a deletion whose reply was lost ends in a sign-out that says why', async () => {
-  cloud.network.loseReplies('deleteAccount')
+  cloud.network.dropReplies('deleteAccount')
 
   await expect(accountStore.deleteAccount({ shouldKeepCopy: true })).rejects.toMatchObject({ code: 'unreachable' })
   await when(() => !accountStore.isSignedIn)

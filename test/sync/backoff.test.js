@@ -119,7 +119,7 @@ test('a connection lost during a push counts as no attempt', async () => {
 })
 
 test('a push whose reply was lost is not written twice', async () => {
-  network.loseReplies('pushRecords')
+  network.dropReplies('pushRecords')
   await attemptSyncs(1)
   network.clearFaults()
 

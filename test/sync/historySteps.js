@@ -55,7 +55,7 @@ export const SYSTEM_STEPS = {
   runSync: device => device.syncStore.syncNow(),
   syncAllAtOnce: (_device, _step, { devices }) => Promise.all(devices.map(device => device.syncStore.syncNow())),
   losePushReply(device) {
-    device.services.cloud.network.loseReplies('pushRecords')
+    device.services.cloud.network.dropReplies('pushRecords')
     return device.syncStore.syncNow()
   },
   interruptPull(device, { targetIndex }) {

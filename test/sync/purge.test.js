@@ -69,7 +69,7 @@ describe('a dish that device A deleted', () => {
 
   test.each([
     ['arrives', network => network.clearFaults()],
-    ['is lost', network => network.loseReplies('pushRecords')],
+    ['is lost', network => network.dropReplies('pushRecords')],
   ])('gets its purged file back from a later edit when the reply to the push %s', async (_name, prepareNetwork) => {
     const { network } = deviceB.services.cloud
     await purgeAfter31Days()

@@ -2,7 +2,7 @@ const MODULUS = 2 ** 31 - 1
 const MULTIPLIER = 48_271
 const SEED_MULTIPLIER = 1_167_917_467
 
-export const FULL_TURN = 2 * Math.PI
+const FULL_TURN = 2 * Math.PI
 
 /** A seeded Lehmer generator, so that an entry always gets the same picture. */
 export class Random {

@@ -2,7 +2,7 @@ import { createCurve, mixValues, smoothStep } from './interpolation'
 import { ROUGH_NOISE } from './noise'
 
 // Cross-sections: the relative height from a shape's center (0) to its edge (1).
-export const DOME = createCurve(distance => Math.sqrt(1 - distance ** 2))
+const DOME = createCurve(distance => Math.sqrt(1 - distance ** 2))
 export const CUSHION = createCurve(distance => Math.sqrt(1 - distance ** 5))
 export const SLAB = createCurve(distance => Math.sqrt(1 - distance ** 16))
 export const MOUND = createCurve(distance => smoothStep(1, 0, distance))

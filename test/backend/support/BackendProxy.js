@@ -23,7 +23,7 @@ export class BackendProxy {
     return proxy
   }
 
-  /** @param {'forwarding' | 'down' | 'silent'} mode `down` resets each connection, and `silent` never answers. */
+  /** `mode` is `forwarding`, `down`, which resets each connection, or `unresponsive`, which drops each request. */
   setMode(mode) {
     this.#mode = mode
     if (mode === 'down') for (const socket of this.#sockets) socket.destroy()

@@ -4,7 +4,7 @@ import { getFirestore } from 'firebase-admin/firestore'
 
 const app = initializeApp(undefined, 'tests')
 
-/** The emulators as the server sees them, without the security rules. */
+/** Admin SDK clients, to which the security rules do not apply. */
 export const adminAuth = getAuth(app)
 export const adminFirestore = getFirestore(app)
 
@@ -35,7 +35,7 @@ export async function updateDocuments(query, getChanges) {
   await Promise.all(docs.map(snapshot => snapshot.ref.update(getChanges(snapshot.data()))))
 }
 
-/** Leaves the account as a deletion that was interrupted after its first step does. */
+/** Simulates an account deletion that was interrupted after its first step. */
 export async function markAccountDeleted(uid, requestedAt = Date.now()) {
   await adminFirestore.doc(`accountDeletions/${uid}`).set({ requestedAt })
 }

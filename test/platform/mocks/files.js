@@ -1,4 +1,4 @@
-// Helpers for the in-memory file system that the jest-expo presets put under expo-file-system.
+// The jest-expo presets mock expo-file-system with an in-memory file system.
 import { randomUUID } from 'node:crypto'
 
 import { File, Paths } from 'expo-file-system'
