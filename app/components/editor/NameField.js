@@ -50,9 +50,10 @@ const SuggestionRow = observer(function SuggestionRow({ session }) {
         style={styles.row}
         contentContainerStyle={styles.rowContent}
       >
-        {dishes.map(dish => (
+        {dishes.map((dish, index) => (
           <SuggestionCard
-            key={dish.id}
+            // Most keystrokes replace several suggestions, and updating a card costs less than mounting one.
+            key={index}
             dish={dish}
             onPress={() => toastStore.reportFailure(session.applySuggestion(dish.id))}
           />
