@@ -10,10 +10,13 @@ const LENGTH_PATTERN = new RegExp(
 )
 const LINE_COUNT_PATTERN = new RegExp(`(?:[^\\n]*\\n){0,${MAX_BLOCK_LINE_COUNT - 1}}[^\\n]+\\n?`, 'g')
 
-/** Splits non-empty `text` into blocks within both limits. The boundary between two blocks replaces a line break. */
+/**
+ * Splits non-empty `text` into blocks within both limits. The boundary between two blocks replaces a line break.
+ * A block that holds only line breaks is left out.
+ */
 export function splitIntoTextBlocks(text) {
   return text
     .match(LENGTH_PATTERN)
-    .flatMap(block => block.match(LINE_COUNT_PATTERN))
+    .flatMap(block => block.match(LINE_COUNT_PATTERN) ?? [])
     .map(block => block.replace(/\n$/, ''))
 }

@@ -22,3 +22,9 @@ test('splits text that has too many lines', () => {
 
   expect(splitIntoTextBlocks(`${fullBlock}\n砂糖`)).toEqual([fullBlock, '砂糖'])
 })
+
+test('leaves out a block that holds only line breaks', () => {
+  const blocks = splitIntoTextBlocks(`塩${'\n'.repeat(2 * MAX_BLOCK_LENGTH)}砂糖`)
+
+  expect(blocks.map(block => block.trim())).toEqual(['塩', '砂糖'])
+})
