@@ -1,4 +1,5 @@
 import { ENTITIES } from '../domain/records'
+import { preserveDraftFiles } from './draftWrites'
 import { selectRecords } from './recordQueries'
 import { storeLocalEdits } from './recordWrites'
 import { JSON_LIST } from './Session'
@@ -103,6 +104,7 @@ export class BackupRepository {
       const now = this.clock.now()
       const { edits, summary } = createPlan({ storedRows, accountId: await getAccountId(session), now })
       await storeLocalEdits(session, edits)
+      await preserveDraftFiles(session)
       await markDishesBackedUp(session, backupDishIds)
       await mergeDuplicateTags(session, now)
       session.change.affectsAllDishes = true

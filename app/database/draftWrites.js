@@ -18,3 +18,13 @@ export async function removeDishesFromDrafts(session, idQuerySql, parameters) {
     parameters,
   )
 }
+
+/**
+ * Takes the media that a draft uses out of `session.change.deletedMedia`. Saving the draft undeletes its dish, and no
+ * other copy of the files may exist. Discarding the draft deletes them.
+ */
+export async function preserveDraftFiles(session) {
+  const rows = await session.selectRows("SELECT value ->> 'id' AS id FROM drafts, json_each(content, '$.media')")
+  const draftMediaIds = new Set(rows.map(row => row.id))
+  session.change.deletedMedia = session.change.deletedMedia.filter(media => !draftMediaIds.has(media.id))
+}

@@ -1,6 +1,7 @@
 import { DISH_CHILD_ENTITIES } from '../domain/records'
 import { getTagKey } from '../domain/tag'
 import { parseSyncedRecord } from '../domain/tombstones'
+import { preserveDraftFiles } from './draftWrites'
 import { dequeueRecords } from './outbox'
 import { getRecordsById, selectRecords } from './recordQueries'
 import { storeRecords } from './recordWrites'
@@ -45,13 +46,6 @@ async function preserveDeviceOnlyTags(session, updates, { accountId, now, genera
   const copyIds = new Map(usedTags.map(tag => [tag.id, generateId()]))
   await storeRecords(session, { tags: usedTags.map(tag => ({ ...tag, id: copyIds.get(tag.id), ownerId: null })) })
   await moveDishTags(session, dishTags, copyIds, now)
-}
-
-/** Saving a draft revives its dish, and the cloud may not have the files. Discarding the draft deletes them. */
-async function preserveDraftFiles(session) {
-  const rows = await session.selectRows("SELECT value ->> 'id' AS id FROM drafts, json_each(content, '$.media')")
-  const draftMediaIds = new Set(rows.map(row => row.id))
-  session.change.deletedMedia = session.change.deletedMedia.filter(media => !draftMediaIds.has(media.id))
 }
 
 function isAlreadyApplied({ record, row }, accountId) {

@@ -101,7 +101,7 @@ export function buildDishInput({ dishId, baseDish, values, media }, storedDish) 
   for (const field of SCALAR_FIELDS) {
     if (values[field] === baseDish[field]) input[field] = storedDish[field]
   }
-  // The files of an item that was removed meanwhile are already deleted.
+  // An item that is in `baseDish` and no longer in `storedDish` stays removed.
   const hasItem = (dish, { id }) => dish.media.some(item => item.id === id)
   return { ...input, media: media.filter(item => hasItem(storedDish, item) || !hasItem(baseDish, item)) }
 }

@@ -35,7 +35,7 @@ export class MediaLibrary {
     for (const dispose of this.#disposers) dispose()
   }
 
-  /** Exempts files that have no row yet, such as a draft's, from this launch's clean-up. Call it before writing them. */
+  /** Exempts files without a live row, such as a draft's, from this launch's clean-up. Call it before writing them. */
   protectFiles(mediaIds) {
     for (const mediaId of mediaIds) this.#protectedMediaIds.add(mediaId)
   }

@@ -50,6 +50,7 @@ export class EditorStore {
     const draft = await this.#loadDraft(params)
     if (!draft) return null
     this.dismissRecoveredDraft(draft.id)
+    this.mediaLibrary.protectFiles(draft.media.map(item => item.id))
     const session = new EditorSession(this.sessionDependencies, draft)
     session.start()
     return session

@@ -2,6 +2,7 @@ import { getMediaPath } from '../../app/domain/mediaPaths'
 import { addSampleJournal, createBackupFile, readJournal, restoreBackupFile } from '../support/backupHelpers'
 import { addDish, createMediaItem, editDish, listDishNames } from '../support/builders'
 import { listDeviceFiles, readMediaContent } from '../support/deviceFiles'
+import { saveSession } from '../support/editorHelpers'
 import { addReminder } from '../support/reminderHelpers'
 import { createTestDevice } from '../support/testDevice'
 
@@ -41,6 +42,18 @@ test('leaves no file of a removed dish, no staging file and no copy of the archi
   await restoreBackupFile(device, backupFile, 'replace')
 
   expect(listDeviceFiles(device)).toEqual(expectedFiles)
+})
+
+test('keeps the photo of a removed dish for the draft that edits it', async () => {
+  const dish = await addDish(device, { name: 'Soup', media: [await createMediaItem(device, { content: 'soup' })] })
+  const session = await device.editorStore.openSession({ dishId: dish.id })
+  session.form.setValue('notes', 'Less salt')
+  await session.autosave.writeDraft()
+
+  await restoreBackupFile(device, backupFile, 'replace')
+
+  const { media } = await saveSession(device, session)
+  expect(readMediaContent(device, media[0])).toBe('soup')
 })
 
 test('keeps a file that the backup lacks and the phone still has', async () => {

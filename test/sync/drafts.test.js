@@ -34,6 +34,12 @@ describe('a draft of a dish that a pull deletes before its photo is uploaded', (
     expect(await downloadContent(deviceA, photo)).toBe('curry photo')
   })
 
+  test('keeps that photo through the clean-up of the same launch', async () => {
+    await deviceB.services.clock.advanceTime(CLEANUP_DELAY_MS)
+
+    expect(await deviceB.mediaLibrary.findLocalUri(photo, 'full')).not.toBeNull()
+  })
+
   test('leaves no file when it is discarded', async () => {
     await session.discardDraft()
 
