@@ -1,4 +1,4 @@
-import { ENTITIES, RECORD_SCHEMAS } from '../domain/records'
+import { ENTITIES, mapEntities, RECORD_SCHEMAS } from '../domain/records'
 import { BACKUP_FORMAT } from './format'
 
 function encodeText(text) {
@@ -26,8 +26,8 @@ function createSource(chunks) {
 
 /** Encodes manifest.json and data.json a page of rows at a time, so that the journal is in memory only as bytes. */
 export class BackupSerializer {
-  #chunksByEntity = Object.fromEntries(ENTITIES.map(entity => [entity, []]))
-  #counts = Object.fromEntries(ENTITIES.map(entity => [entity, 0]))
+  #chunksByEntity = mapEntities(() => [])
+  #counts = mapEntities(() => 0)
 
   addRows(entity, rows) {
     if (rows.length === 0) return

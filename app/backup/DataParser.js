@@ -1,4 +1,4 @@
-import { ENTITIES } from '../domain/records'
+import { ENTITIES, mapEntities } from '../domain/records'
 import { BackupFormatError } from './errors'
 import {
   createInvalidJsonError,
@@ -14,7 +14,7 @@ import { JsonStreamParser } from './JsonStreamParser'
 export class DataParser {
   #decoder = new TextDecoder('utf-8', { fatal: true })
   #jsonParser = new JsonStreamParser((key, value, index) => this.#addRecord(key, value, index))
-  #recordMaps = Object.fromEntries(ENTITIES.map(entity => [entity, new Map()]))
+  #recordMaps = mapEntities(() => new Map())
   #firstError = null
 
   /** An error waits for `finishParsing`, because a failed CRC check at the end of the entry is the better cause. */
@@ -30,7 +30,7 @@ export class DataParser {
   /** @returns {{ records: Record<string, object[]>, language?: string }} The live records by entity. */
   finishParsing(exportedAt) {
     const settings = parseSettings(this.#finishJson())
-    const records = Object.fromEntries(ENTITIES.map(entity => [entity, [...this.#recordMaps[entity].values()]]))
+    const records = mapEntities(entity => [...this.#recordMaps[entity].values()])
     return { records: linkRecords(records, exportedAt), language: settings?.language }
   }
 

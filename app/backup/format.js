@@ -1,6 +1,7 @@
 import { z } from 'zod'
 
-import { DISH_CHILD_ENTITIES, ENTITIES, getDishTagId, RECORD_SCHEMAS } from '../domain/records'
+import { indexById } from '../domain/collections'
+import { DISH_CHILD_ENTITIES, getDishTagId, mapEntities, RECORD_SCHEMAS } from '../domain/records'
 import { normalizeTagName } from '../domain/tag'
 import { LANGUAGES } from '../i18n/createTranslator'
 import { BackupFormatError } from './errors'
@@ -21,7 +22,7 @@ const deletedAtSchema = datetime.nullable().default(null)
 const formatSchema = z.object({ format: z.int().min(BACKUP_FORMAT) })
 const manifestSchema = z.object({ exportedAt: datetime })
 const dataSchema = z.object({
-  ...Object.fromEntries(ENTITIES.map(entity => [entity, z.array(z.unknown())])),
+  ...mapEntities(() => z.array(z.unknown())),
   // A language that this version lacks is no reason to refuse the journal.
   settings: z
     .object({ language: z.enum([...LANGUAGES, 'system']) })
@@ -43,11 +44,8 @@ const FIELD_OVERRIDES = {
   reminders: { updatedAt: datetime.optional() },
 }
 
-const BACKUP_RECORD_SCHEMAS = Object.fromEntries(
-  ENTITIES.map(entity => [
-    entity,
-    RECORD_SCHEMAS[entity].extend({ ...FIELD_OVERRIDES[entity], deletedAt: deletedAtSchema }),
-  ]),
+const BACKUP_RECORD_SCHEMAS = mapEntities(entity =>
+  RECORD_SCHEMAS[entity].extend({ ...FIELD_OVERRIDES[entity], deletedAt: deletedAtSchema }),
 )
 
 export function createInvalidJsonError(entryName, cause) {
@@ -78,7 +76,7 @@ function setDefaultUpdatedAt(record, updatedAt) {
 
 /** Drops the children of dishes and tags that are not in `records`, and gives every record an `updatedAt`. */
 export function linkRecords(records, exportedAt) {
-  const dishesById = new Map(records.dishes.map(dish => [dish.id, dish]))
+  const dishesById = indexById(records.dishes)
   const tagIds = new Set(records.tags.map(tag => tag.id))
   const linkedRecords = {
     ...records,

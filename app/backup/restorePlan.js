@@ -1,7 +1,7 @@
 // Decides which rows a restore writes. docs/backup.md states the rules.
-import { groupByKey } from '../domain/collections'
+import { groupByKey, indexById } from '../domain/collections'
 import { getMediaFileName } from '../domain/mediaPaths'
-import { DISH_CHILD_ENTITIES, ENTITIES, getNextUpdatedAt, markDeleted, markEdited } from '../domain/records'
+import { DISH_CHILD_ENTITIES, ENTITIES, getNextUpdatedAt, isLive, markDeleted, markEdited } from '../domain/records'
 
 /**
  * @typedef {'merge' | 'undelete' | 'replace'} RestoreMode `undelete` is a merge that also restores deleted dishes.
@@ -24,10 +24,6 @@ import { DISH_CHILD_ENTITIES, ENTITIES, getNextUpdatedAt, markDeleted, markEdite
  * @property {number} recoveredFileCount Files that a live row lacked and now has.
  * @property {number} missingFileCount Restored media rows that have no file.
  */
-
-function isLive(row) {
-  return row?.deletedAt === null
-}
 
 function isNewer(record, storedRow) {
   return !storedRow || record.updatedAt > storedRow.updatedAt
@@ -76,7 +72,7 @@ function isMissingChild({ storedRows }, entity, child, dish) {
 /** Returns the rows of `dishes` with all their children, of missing children, and of the tags and reminders that win. */
 function buildRestoredRows(context, dishes) {
   const { mode, records, storedRows } = context
-  const dishesById = new Map(records.dishes.map(dish => [dish.id, dish]))
+  const dishesById = indexById(records.dishes)
   const restoredDishIds = getIds(dishes)
   const buildChildRows = entity =>
     records[entity].flatMap(child => {

@@ -1,3 +1,4 @@
+import { indexById } from '../domain/collections'
 import { ENTITIES } from '../domain/records'
 import { preserveDraftFiles } from './draftWrites'
 import { selectRecords } from './recordQueries'
@@ -99,7 +100,7 @@ export class BackupRepository {
       const storedRows = {}
       for (const entity of ENTITIES) {
         const rows = await selectRecords(session, entity, 'true')
-        storedRows[entity] = new Map(rows.map(row => [row.id, row]))
+        storedRows[entity] = indexById(rows)
       }
       const now = this.clock.now()
       const { edits, summary } = createPlan({ storedRows, accountId: await getAccountId(session), now })

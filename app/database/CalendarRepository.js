@@ -1,4 +1,4 @@
-import { addCalendarDays } from '../domain/calendarDate'
+import { addCalendarDays, getMonthBounds } from '../domain/calendarDate'
 import { listAnniversaryWeeks } from '../domain/calendarMonth'
 import { selectDishPage, selectDishSummaries } from './dishSummaries'
 
@@ -60,7 +60,7 @@ export class CalendarRepository {
 
   /** @returns {Promise<CalendarMonth>} */
   getMonth(month) {
-    const dateRange = [`${month}-01`, `${month}-31`]
+    const dateRange = getMonthBounds(month)
     return this.database.read(async session => {
       const days = await selectDays(session, dateRange)
       const dishCount = days.reduce((sum, day) => sum + day.dishCount, 0)

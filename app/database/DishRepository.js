@@ -1,4 +1,5 @@
-import { DISH_CHILD_ENTITIES, markDeleted } from '../domain/records'
+import { getMonthBounds } from '../domain/calendarDate'
+import { DISH_CHILD_ENTITIES, isLive, markDeleted } from '../domain/records'
 import { buildDishEdits } from './dishEdits'
 import { selectDishPage, selectDishSummaries } from './dishSummaries'
 import { deleteDraftRow, removeDishesFromDrafts } from './draftWrites'
@@ -58,7 +59,7 @@ export class DishRepository {
   deleteDish(dishId) {
     return this.database.write(async session => {
       const dish = await getRecord(session, 'dishes', dishId)
-      if (dish?.deletedAt !== null) return
+      if (!isLive(dish)) return
       const now = this.clock.now()
       const edits = { dishes: [markDeleted(dish, now)] }
       for (const entity of DISH_CHILD_ENTITIES) {
@@ -97,8 +98,7 @@ export class DishRepository {
     const { dishCount } = await this.database.read(session =>
       session.selectRow(`SELECT count(*) AS dishCount FROM (${source.sql}) WHERE cookedOn BETWEEN ? AND ?`, [
         ...source.parameters,
-        `${month}-01`,
-        `${month}-31`,
+        ...getMonthBounds(month),
       ]),
     )
     return dishCount

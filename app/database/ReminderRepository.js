@@ -1,4 +1,4 @@
-import { markDeleted, markEdited, RECORD_SCHEMAS } from '../domain/records'
+import { isLive, markDeleted, markEdited, RECORD_SCHEMAS } from '../domain/records'
 import { getReminderError } from '../domain/reminder'
 import { getRecord, selectRecords } from './recordQueries'
 import { storeLocalEdits } from './recordWrites'
@@ -36,7 +36,7 @@ export class ReminderRepository {
   deleteReminder(reminderId) {
     return this.database.write(async session => {
       const reminder = await getRecord(session, 'reminders', reminderId)
-      if (reminder?.deletedAt !== null) return
+      if (!isLive(reminder)) return
       await storeLocalEdits(session, { reminders: [markDeleted(reminder, this.clock.now())] })
     })
   }

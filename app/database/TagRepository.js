@@ -1,4 +1,4 @@
-import { markDeleted, markEdited, RECORD_SCHEMAS } from '../domain/records'
+import { isLive, markDeleted, markEdited, RECORD_SCHEMAS } from '../domain/records'
 import { getTagKey, normalizeTagName } from '../domain/tag'
 import { getRecord, selectRecords } from './recordQueries'
 import { storeLocalEdits } from './recordWrites'
@@ -24,7 +24,7 @@ export class TagRepository {
     return this.database.read(async session => {
       const targetIds = await getMergeTargets(session)
       const tag = await getRecord(session, 'tags', targetIds.get(tagId) ?? tagId)
-      return tag?.deletedAt === null ? tag.id : null
+      return isLive(tag) ? tag.id : null
     })
   }
 
@@ -33,7 +33,7 @@ export class TagRepository {
     return this.database.write(async session => {
       const name = RECORD_SCHEMAS.tags.shape.name.parse(normalizeTagName(text))
       const tag = await getRecord(session, 'tags', tagId)
-      if (tag?.deletedAt !== null) return
+      if (!isLive(tag)) return
       const [sameNameTag] = await selectRecords(session, 'tags', 'nameKey = ? AND id != ? AND deletedAt IS NULL', [
         getTagKey(name),
         tagId,
@@ -48,7 +48,7 @@ export class TagRepository {
   deleteTag(tagId) {
     return this.database.write(async session => {
       const tag = await getRecord(session, 'tags', tagId)
-      if (tag?.deletedAt !== null) return
+      if (!isLive(tag)) return
       const links = await selectRecords(session, 'dishTags', 'tagId = ? AND deletedAt IS NULL', [tagId])
       const now = this.clock.now()
       await storeLocalEdits(session, {

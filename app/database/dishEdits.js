@@ -1,6 +1,6 @@
 import { removeDuplicates } from '../domain/collections'
 import { getMediaFileName } from '../domain/mediaPaths'
-import { getDishTagId, markDeleted, markEdited, RECORD_SCHEMAS } from '../domain/records'
+import { getDishTagId, isLive, markDeleted, markEdited, RECORD_SCHEMAS } from '../domain/records'
 import { getTagKey, normalizeTagName } from '../domain/tag'
 import { getRecord, getRecordsById, selectDishChildren, selectRecords } from './recordQueries'
 import { JSON_LIST } from './Session'
@@ -71,7 +71,7 @@ async function buildDishTagEdits(context, tags, shownTags) {
   const isLinkedBeforeDeletion = tag =>
     liveDishTags.some(link => link.tagId === tag.id && link.updatedAt <= tag.updatedAt)
   const deletedTags = [...linkedTags.values()].filter(
-    tag => tag.deletedAt !== null && tag.mergedIntoTagId === null && isLinkedBeforeDeletion(tag),
+    tag => !isLive(tag) && tag.mergedIntoTagId === null && isLinkedBeforeDeletion(tag),
   )
   return buildChildEdits(context, 'dishTags', {
     liveChildren: liveDishTags,

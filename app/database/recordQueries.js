@@ -1,3 +1,4 @@
+import { indexById } from '../domain/collections'
 import { JSON_LIST } from './Session'
 
 function decodeReminder(row) {
@@ -17,7 +18,7 @@ export async function selectRecords(session, entity, conditionSql, parameters) {
 export async function getRecordsById(session, entity, ids) {
   if (ids.length === 0) return new Map()
   const records = await selectRecords(session, entity, `id IN ${JSON_LIST}`, [JSON.stringify(ids)])
-  return new Map(records.map(record => [record.id, record]))
+  return indexById(records)
 }
 
 export async function getRecord(session, entity, id) {

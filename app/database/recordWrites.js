@@ -1,5 +1,5 @@
 import { splitIntoChunks } from '../domain/collections'
-import { DISH_CHILD_ENTITIES, ENTITIES, RECORD_SCHEMAS } from '../domain/records'
+import { DISH_CHILD_ENTITIES, ENTITIES, isLive, RECORD_SCHEMAS } from '../domain/records'
 import { foldDishName } from '../domain/search'
 import { getTagKey } from '../domain/tag'
 import { refreshDishIndexes } from './dishIndexes'
@@ -14,8 +14,8 @@ const DEVICE_COLUMNS = {
   dishes: { foldedName: dish => dish.name && foldDishName(dish.name) },
   tags: { nameKey: tag => tag.name && getTagKey(tag.name) },
   media: {
-    localUri: media => (media.deletedAt === null ? media.localUri : null),
-    uploadState: media => (media.deletedAt === null ? media.uploadState : 'none'),
+    localUri: media => (isLive(media) ? media.localUri : null),
+    uploadState: media => (isLive(media) ? media.uploadState : 'none'),
   },
 }
 
@@ -42,9 +42,9 @@ async function upsertRows(session, entity, records) {
 
 /** Returns the stored live rows that `records` delete. A tombstone names neither its dish nor its kind. */
 async function selectRowsBeingDeleted(session, entity, records) {
-  const deletedIds = records.filter(record => record.deletedAt !== null).map(record => record.id)
+  const deletedIds = records.filter(record => !isLive(record)).map(record => record.id)
   const storedRows = await getRecordsById(session, entity, deletedIds)
-  return [...storedRows.values()].filter(row => row.deletedAt === null)
+  return [...storedRows.values()].filter(isLive)
 }
 
 async function selectDishIdsOfChangedTags(session, tags) {
@@ -64,7 +64,7 @@ async function selectAffectedDishIds(session, entity, records) {
   if (entity === 'dishes') return records.map(dish => dish.id)
   if (entity === 'tags') return selectDishIdsOfChangedTags(session, records)
   if (!DISH_CHILD_ENTITIES.includes(entity)) return []
-  const liveRecords = records.filter(record => record.deletedAt === null)
+  const liveRecords = records.filter(isLive)
   return [...liveRecords, ...(await selectRowsBeingDeleted(session, entity, records))].map(record => record.dishId)
 }
 

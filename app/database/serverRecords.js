@@ -1,4 +1,4 @@
-import { DISH_CHILD_ENTITIES } from '../domain/records'
+import { DISH_CHILD_ENTITIES, isLive } from '../domain/records'
 import { getTagKey } from '../domain/tag'
 import { parseSyncedRecord } from '../domain/tombstones'
 import { preserveDraftFiles } from './draftWrites'
@@ -14,8 +14,8 @@ import { moveDishTags } from './tagMerge'
 async function excludeDeviceOnlyUpdates(session, entity, updates, accountId) {
   if (entity === 'tags') return updates
   if (!DISH_CHILD_ENTITIES.includes(entity)) {
-    const isDeviceOnly = ({ row }) => row?.deletedAt === null && row.ownerId !== accountId
-    const skippedUpdates = updates.filter(update => isDeviceOnly(update) && update.record.deletedAt === null)
+    const isDeviceOnly = ({ row }) => isLive(row) && row.ownerId !== accountId
+    const skippedUpdates = updates.filter(update => isDeviceOnly(update) && isLive(update.record))
     await session.runStatement(`UPDATE ${entity} SET hasSkippedRecord = 1 WHERE id IN ${JSON_LIST}`, [
       JSON.stringify(skippedUpdates.map(({ record }) => record.id)),
     ])
@@ -33,8 +33,8 @@ async function excludeDeviceOnlyUpdates(session, entity, updates, accountId) {
 /** Moves device-only dishes to a copy of each tag that `updates` rename or delete. */
 async function preserveDeviceOnlyTags(session, updates, { accountId, now, generateId }) {
   const changedTags = updates
-    .filter(({ row }) => row?.deletedAt === null)
-    .filter(({ record, row }) => record.deletedAt !== null || getTagKey(record.name) !== row.nameKey)
+    .filter(({ row }) => isLive(row))
+    .filter(({ record, row }) => !isLive(record) || getTagKey(record.name) !== row.nameKey)
     .map(({ row }) => row)
   const dishTags = await selectRecords(
     session,

@@ -1,7 +1,7 @@
 // The edits in this file follow from a user's edit, and get the lowest `updatedAt` that supersedes the stored version.
 // Two devices therefore derive the same versions, and none of them overrides a later edit that has not arrived yet.
 import { groupByKey, removeDuplicates } from '../domain/collections'
-import { getDishTagId, markEdited } from '../domain/records'
+import { getDishTagId, isLive, markEdited } from '../domain/records'
 import { markSuperseded } from '../domain/tombstones'
 import { getRecordsById, selectRecords } from './recordQueries'
 import { storeLocalEdits } from './recordWrites'
@@ -37,7 +37,7 @@ export async function moveDishTags(session, dishTags, targetIds, now) {
   const movedLinkIds = movedLinks.map(link => link.id)
   const storedLinks = await getRecordsById(session, 'dishTags', movedLinkIds)
   const isAlreadyStored = ({ id, updatedAt }) =>
-    storedLinks.get(id)?.deletedAt === null && storedLinks.get(id).updatedAt >= updatedAt
+    isLive(storedLinks.get(id)) && storedLinks.get(id).updatedAt >= updatedAt
   const newLinks = removeDuplicates(movedLinks, link => link.id)
     .filter(link => !isAlreadyStored(link))
     .map(link => markEdited({ ...link, updatedAt: storedLinks.get(link.id)?.updatedAt }, link.updatedAt))

@@ -20,3 +20,8 @@ export function addCalendarDays(calendarDate, dayCount) {
 export function getCalendarMonth(calendarDate) {
   return calendarDate.slice(0, 7)
 }
+
+/** Returns inclusive bounds for comparing YYYY-MM-DD dates with a YYYY-MM `month`. The upper one may not be a date. */
+export function getMonthBounds(month) {
+  return [`${month}-01`, `${month}-31`]
+}

@@ -14,6 +14,11 @@ export function groupByKey(items, getKey) {
   return groups
 }
 
+/** Returns a Map from each item's `id` to the item. */
+export function indexById(items) {
+  return new Map(items.map(item => [item.id, item]))
+}
+
 /** Keeps the first item of each key. */
 export function removeDuplicates(items, getKey) {
   return [...groupByKey(items, getKey).values()].map(([firstItem]) => firstItem)

@@ -12,7 +12,7 @@ import {
 } from './limits'
 import { findLinkUrl, parseLinkUrl } from './link'
 import { RECORD_SCHEMAS } from './records'
-import { getTagKey, getTagNameError, normalizeTagName } from './tag'
+import { getTagNameError, includesTagName, normalizeTagName } from './tag'
 import { sanitizeText } from './text'
 
 const BYTES_PER_MEGABYTE = 1_000_000
@@ -60,7 +60,7 @@ export function getNotesError(text) {
 /** Returns `{ tagNames }` with the tag typed as `text`, or `{ error }`. Blank text and a duplicate add nothing. */
 export function appendTagName(tagNames, text) {
   const name = normalizeTagName(text)
-  if (name === '' || tagNames.map(getTagKey).includes(getTagKey(name))) return { tagNames }
+  if (name === '' || includesTagName(tagNames, name)) return { tagNames }
   if (getTagNameError(name)) return { error: 'tagTooLong' }
   if (tagNames.length >= MAX_TAG_COUNT) return { error: 'tooManyTags' }
   return { tagNames: [...tagNames, name] }

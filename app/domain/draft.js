@@ -1,3 +1,5 @@
+import { comparer } from 'mobx'
+
 import { removeDuplicates } from './collections'
 import { normalizeDishName, normalizeNotes } from './dishInput'
 import { MAX_LINK_COUNT, MAX_TAG_COUNT } from './limits'
@@ -72,15 +74,9 @@ export function createPendingMediaItem(id, asset) {
   return { id, kind: asset.kind, takenOn: asset.takenOn, asset }
 }
 
-function areListsEqual(first, second) {
-  return first.length === second.length && first.every((item, index) => item === second[index])
-}
-
 export function hasUnsavedChanges({ baseDish, initialValues, values, media }) {
-  const isUnchanged = ([field, value]) =>
-    Array.isArray(value) ? areListsEqual(value, initialValues[field]) : value === initialValues[field]
   const getIds = (items = []) => items.map(item => item.id)
-  return !Object.entries(values).every(isUnchanged) || !areListsEqual(getIds(media), getIds(baseDish?.media))
+  return !comparer.structural(values, initialValues) || !comparer.structural(getIds(media), getIds(baseDish?.media))
 }
 
 /**

@@ -11,7 +11,7 @@ const timestamp = z
   .min(0)
   .max(Date.UTC(9999, 11, 31))
 const nonNegativeInteger = z.int().min(0)
-const version = { updatedAt: timestamp, deletedAt: timestamp.nullable() }
+const versionFields = { updatedAt: timestamp, deletedAt: timestamp.nullable() }
 
 const UNPAIRED_SURROGATE_PATTERN = /[\ud800-\udbff](?![\udc00-\udfff])|(?<![\ud800-\udbff])[\udc00-\udfff]/g
 
@@ -32,7 +32,7 @@ export const RECORD_SCHEMAS = {
     name: limitLength(z.string().trim().min(1), MAX_TAG_NAME_LENGTH),
     mergedIntoTagId: id.nullable().default(null),
     createdAt: timestamp,
-    ...version,
+    ...versionFields,
   }),
   dishes: z.object({
     id,
@@ -41,15 +41,21 @@ export const RECORD_SCHEMAS = {
     rating: z.int().min(0).max(MAX_RATING),
     notes: limitLength(z.string(), MAX_NOTES_LENGTH),
     createdAt: timestamp,
-    ...version,
+    ...versionFields,
   }),
-  dishTags: z.object({ id: dishTagId, dishId: id, tagId: id, position: nonNegativeInteger.default(0), ...version }),
+  dishTags: z.object({
+    id: dishTagId,
+    dishId: id,
+    tagId: id,
+    position: nonNegativeInteger.default(0),
+    ...versionFields,
+  }),
   dishLinks: z.object({
     id,
     dishId: id,
     url: limitLength(z.string(), MAX_URL_LENGTH).refine(isHttpUrl, 'Expected an http or https URL'),
     position: nonNegativeInteger,
-    ...version,
+    ...versionFields,
   }),
   media: z.object({
     id,
@@ -61,14 +67,14 @@ export const RECORD_SCHEMAS = {
     bytes: nonNegativeInteger,
     position: nonNegativeInteger,
     createdAt: timestamp,
-    ...version,
+    ...versionFields,
   }),
   reminders: z.object({
     id,
     time: z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/),
     weekdays: z.array(z.int().min(1).max(7)).min(1).max(7),
     enabled: z.boolean(),
-    ...version,
+    ...versionFields,
   }),
 }
 
@@ -77,6 +83,11 @@ export const ENTITIES = Object.keys(RECORD_SCHEMAS)
 
 export const DISH_CHILD_ENTITIES = ['dishTags', 'dishLinks', 'media']
 
+/** Returns an object that maps each of `ENTITIES` to `getValue(entity)`. */
+export function mapEntities(getValue) {
+  return Object.fromEntries(ENTITIES.map(entity => [entity, getValue(entity)]))
+}
+
 function createTombstoneSchema(entity) {
   const { shape } = RECORD_SCHEMAS[entity]
   const tagFields = entity === 'tags' ? { mergedIntoTagId: shape.mergedIntoTagId } : {}
@@ -84,10 +95,15 @@ function createTombstoneSchema(entity) {
 }
 
 /** What remains of a deleted record once its content is purged. */
-export const TOMBSTONE_SCHEMAS = Object.fromEntries(ENTITIES.map(entity => [entity, createTombstoneSchema(entity)]))
+export const TOMBSTONE_SCHEMAS = mapEntities(createTombstoneSchema)
 
 export function getDishTagId(dishId, tagId) {
   return `${dishId}_${tagId}`
+}
+
+/** Returns whether `record` exists and is not deleted. */
+export function isLive(record) {
+  return record?.deletedAt === null
 }
 
 /** Returns the `updatedAt` of an edit. It exceeds that of the edited record even when the clock is behind. */

@@ -24,7 +24,7 @@ export function parseReminderTime(time) {
 /** Returns HH:mm. A `minute` outside 0 to 59 carries into the hour, which wraps at midnight. */
 export function toReminderTime(hour, minute) {
   const date = new Date(Date.UTC(2000, 0, 1, hour, minute))
-  return [date.getUTCHours(), date.getUTCMinutes()].map(part => String(part).padStart(2, '0')).join(':')
+  return date.toISOString().slice(11, 16)
 }
 
 function listEnabledSlots(reminders) {
@@ -40,7 +40,8 @@ export function listDistinctSlots(reminders) {
 
 /**
  * Returns why `reminder` cannot be saved among `storedReminders` (`noWeekday` or `tooManySlots`), or `null` if it can.
- * A merge can exceed the limit, so an edit that adds no slot is always accepted.
+ * A merge can exceed the limit, so an edit that adds no slot is always accepted. Coinciding reminders count separately
+ * here, so that a change of `time` is never refused.
  */
 export function getReminderError(reminder, storedReminders) {
   if (reminder.weekdays.length === 0) return 'noWeekday'

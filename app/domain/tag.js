@@ -15,13 +15,17 @@ export function getTagKey(name) {
   return normalizeTagName(name).normalize('NFKC').toLowerCase().replace(/’/g, "'")
 }
 
+export function includesTagName(tagNames, name) {
+  return tagNames.map(getTagKey).includes(getTagKey(name))
+}
+
 /** Returns the tags whose name contains `text`, those that start with it first, and otherwise in the given order. */
 export function filterTags(tags, text) {
   const term = foldSearchText(normalizeTagName(text))
   const matches = tags.map(tag => ({ tag, index: foldSearchText(tag.name).indexOf(term) }))
-  return [...matches.filter(({ index }) => index === 0), ...matches.filter(({ index }) => index > 0)].map(
-    ({ tag }) => tag,
-  )
+  const prefixMatches = matches.filter(match => match.index === 0)
+  const otherMatches = matches.filter(match => match.index > 0)
+  return [...prefixMatches, ...otherMatches].map(match => match.tag)
 }
 
 /** Returns why `text` cannot be a tag name (`empty` or `tooLong`), or `null` if it can. */

@@ -1,7 +1,9 @@
+import { millisecondsInDay } from 'date-fns/constants'
+
 import { RECORD_SCHEMAS, TOMBSTONE_SCHEMAS } from './records'
 
 /** A deleted record keeps its content for this long, and then shrinks to a tombstone. */
-export const DELETED_CONTENT_RETENTION_MS = 30 * 24 * 60 * 60 * 1000
+export const DELETED_CONTENT_RETENTION_MS = 30 * millisecondsInDay
 
 /** By entity, a column that is `null` only in the row of a tombstone. */
 export const CONTENT_COLUMNS = {

@@ -4,13 +4,10 @@ import { action, makeObservable, observable } from 'mobx'
 import { AccountRepository } from '../database/AccountRepository'
 import { CloudError } from '../domain/cloudError'
 import { PendingChangeCounter } from '../sync/PendingChangeCounter'
+import { waitUnlessAborted } from './waitUnlessAborted'
 
 const SIGN_OUT_REASON_KEY = 'signOutReason'
 const SIGN_OUT_REASONS_BY_ERROR_CODE = { accountDeleted: 'accountDeleted', unauthenticated: 'sessionExpired' }
-
-function waitUnlessAborted(promise, signal) {
-  return Promise.race([promise, new Promise(resolve => signal?.addEventListener('abort', () => resolve()))])
-}
 
 /**
  * @typedef {object} SignOutOptions
@@ -103,13 +100,11 @@ export class AccountStore {
     })
   }
 
+  /** It can be called again to merge the dishes that an earlier answer left on this device. */
   resolveMergeChoice({ shouldMerge }) {
-    if (shouldMerge) return this.mergeDeviceOnlyDishes()
-    return this.#changeSignedInAccount(() => this.accountRepository.declineMerge())
-  }
-
-  mergeDeviceOnlyDishes() {
-    return this.#changeSignedInAccount(() => this.accountRepository.mergeDeviceOnlyRows(this.accountId))
+    return this.#changeSignedInAccount(() =>
+      shouldMerge ? this.accountRepository.mergeDeviceOnlyRows(this.accountId) : this.accountRepository.declineMerge(),
+    )
   }
 
   /** @type {(options: SignOutOptions) => Promise<SignOutResult>} */

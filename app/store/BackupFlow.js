@@ -2,6 +2,7 @@ import { action, makeObservable, observable } from 'mobx'
 
 import { BackupFormatError, InsufficientSpaceError } from '../backup/errors'
 import { isStorageFullError } from '../domain/storageError'
+import { waitUnlessAborted } from './waitUnlessAborted'
 
 export function getFailureCause(error) {
   return isStorageFullError(error) ? 'storageFull' : 'unknown'
@@ -42,9 +43,8 @@ export class BackupFlow {
 
   /** Resolves to whether the sync succeeded. An abort ends the wait, not the sync. */
   syncRecords(signal) {
-    const aborted = new Promise(resolve => signal.addEventListener('abort', () => resolve(false)))
     this.setProgress('syncing', 0)
-    return Promise.race([this.syncStore.syncRecords(), aborted])
+    return waitUnlessAborted(this.syncStore.syncRecords(), signal)
   }
 
   /** Runs `task`, which receives an `AbortSignal` and resolves to the next step. Does nothing while a task is running. */

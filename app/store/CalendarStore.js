@@ -3,12 +3,10 @@ import { action, makeObservable, observable, reaction } from 'mobx'
 import { CalendarRepository } from '../database/CalendarRepository'
 import { getCalendarMonth } from '../domain/calendarDate'
 import { DishListQuery } from './DishListQuery'
-import { LiveQuery } from './LiveQuery'
+import { affectsAnyDish, LiveQuery } from './LiveQuery'
 
 export const MAX_REPEAT_DISH_COUNT = 12
 export const MAX_ANNIVERSARY_DISH_COUNT = 10
-
-const affectsDishes = change => change.dishIds.size > 0
 
 export class CalendarStore {
   /** `null` while the calendar follows today's month. */
@@ -21,9 +19,9 @@ export class CalendarStore {
     makeObservable(this, { selectedMonth: observable, selectMonth: action.bound })
 
     /** Its value is a `CalendarMonth`. It holds the previous month until the selected one has loaded. */
-    this.monthQuery = new LiveQuery(database, () => this.repository.getMonth(this.month), affectsDishes)
+    this.monthQuery = new LiveQuery(database, () => this.repository.getMonth(this.month), affectsAnyDish)
     /** Its value is `{ hasDishes, dishesToRepeat, anniversaryDishes }`. */
-    this.overviewQuery = new LiveQuery(database, () => this.#loadOverview(), affectsDishes)
+    this.overviewQuery = new LiveQuery(database, () => this.#loadOverview(), affectsAnyDish)
     reaction(() => this.month, this.monthQuery.reload)
     reaction(() => dateStore.today, this.overviewQuery.reload)
   }
@@ -45,7 +43,7 @@ export class CalendarStore {
   }
 
   createMonthlyCountsQuery(year) {
-    return new LiveQuery(this.database, () => this.repository.countDishesByMonth(year), affectsDishes)
+    return new LiveQuery(this.database, () => this.repository.countDishesByMonth(year), affectsAnyDish)
   }
 
   async #loadOverview() {

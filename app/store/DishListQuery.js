@@ -1,4 +1,4 @@
-import { LiveQuery } from './LiveQuery'
+import { affectsAnyDish, LiveQuery } from './LiveQuery'
 
 export const LIMIT_INCREMENT = 12
 
@@ -8,11 +8,7 @@ export class DishListQuery extends LiveQuery {
 
   /** @param {(limit: number) => Promise<{ dishes: object[], totalCount: number }>} loadDishes */
   constructor(database, loadDishes) {
-    super(
-      database,
-      () => loadDishes(this.#limit),
-      change => change.dishIds.size > 0,
-    )
+    super(database, () => loadDishes(this.#limit), affectsAnyDish)
   }
 
   get hasMore() {

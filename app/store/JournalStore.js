@@ -2,7 +2,7 @@ import { action, computed, makeObservable, observable } from 'mobx'
 
 import { getCalendarMonth } from '../domain/calendarDate'
 import { groupByKey } from '../domain/collections'
-import { LiveQuery } from './LiveQuery'
+import { affectsAnyDish, LiveQuery } from './LiveQuery'
 import { PagedDishList } from './PagedDishList'
 
 const EMPTY_FILTER = { minRating: 0, tagId: null }
@@ -54,11 +54,7 @@ export class JournalStore {
 
   /** Returns a query for the number of dishes in a YYYY-MM `month` that pass `filter`, loaded or not. */
   createMonthCountQuery(filter, month) {
-    return new LiveQuery(
-      this.database,
-      () => this.dishRepository.countDishesInMonth(filter, month),
-      change => change.dishIds.size > 0,
-    )
+    return new LiveQuery(this.database, () => this.dishRepository.countDishesInMonth(filter, month), affectsAnyDish)
   }
 
   async #applyChange(change) {

@@ -1,5 +1,9 @@
 import { comparer, createAtom, makeObservable, observable, runInAction } from 'mobx'
 
+export function affectsAnyDish(change) {
+  return change.dishIds.size > 0
+}
+
 /** An observable query result. It loads while a component observes it, and again after each relevant write. */
 export class LiveQuery {
   result = { status: 'loading', value: undefined }

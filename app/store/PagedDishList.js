@@ -1,6 +1,8 @@
 import { Mutex } from 'async-mutex'
 import { action, comparer, makeObservable, observable } from 'mobx'
 
+import { indexById } from '../domain/collections'
+
 export const PAGE_SIZE = 30
 const MAX_PATCHED_DISH_COUNT = 200
 
@@ -84,7 +86,7 @@ export class PagedDishList {
   }
 
   #reuseUnchanged(dishes) {
-    const loadedDishes = new Map(this.dishes.map(dish => [dish.id, dish]))
+    const loadedDishes = indexById(this.dishes)
     return dishes.map(dish => (comparer.structural(dish, loadedDishes.get(dish.id)) ? loadedDishes.get(dish.id) : dish))
   }
 }

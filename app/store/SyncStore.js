@@ -1,11 +1,12 @@
+import { millisecondsInDay } from 'date-fns/constants'
 import { action, computed, extendObservable, makeObservable } from 'mobx'
 
 import { purgeDeletedRecords } from '../database/purge'
 import { SyncEngine } from '../sync/SyncEngine'
 
 /** The purge waits until the launch is over. */
-export const PURGE_DELAY_MS = 20_000
-const PURGE_INTERVAL_MS = 24 * 60 * 60 * 1000
+const PURGE_DELAY_MS = 20_000
+const PURGE_INTERVAL_MS = millisecondsInDay
 
 /** The observable fields, as they are while sync is off. */
 const INITIAL_STATE = {

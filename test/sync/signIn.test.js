@@ -117,7 +117,7 @@ describe("don't merge", () => {
   })
 
   test('can merge later', async () => {
-    await device.accountStore.mergeDeviceOnlyDishes()
+    await device.accountStore.resolveMergeChoice({ shouldMerge: true })
     await syncDevices(device, otherDevice)
 
     expect([await listDishNames(otherDevice), device.accountStore.deviceOnlyDishCount]).toEqual([['Local'], 0])
@@ -184,7 +184,7 @@ describe("don't merge", () => {
 
     test('deleting the dish after a merge does not pull the account again', async () => {
       await syncDevices(otherDevice, device)
-      await device.accountStore.mergeDeviceOnlyDishes()
+      await device.accountStore.resolveMergeChoice({ shouldMerge: true })
       await syncDevices(device)
       const { network } = device.services.cloud
       const requestCount = network.countRequests('listChangedRecords')
@@ -199,7 +199,7 @@ describe("don't merge", () => {
       await editDish(otherDevice, localDish.id, { linkUrls: ['https://example.com/account'] })
       await syncDevices(otherDevice, device)
 
-      await device.accountStore.mergeDeviceOnlyDishes()
+      await device.accountStore.resolveMergeChoice({ shouldMerge: true })
       await syncDevices(device)
 
       const { name, links } = await device.dishRepository.getDish(localDish.id)

@@ -47,7 +47,7 @@ const signOut = (device, shouldKeepCopy) => device.accountStore.signOut({ should
 async function mergeIntoOtherAccount(device, backend) {
   await signOut(device, true)
   await submitSignInCode(device, backend, 'other@example.com')
-  await device.accountStore.mergeDeviceOnlyDishes()
+  await device.accountStore.resolveMergeChoice({ shouldMerge: true })
 }
 
 test.each([

@@ -2,7 +2,7 @@ import { action, computed, makeObservable, observable } from 'mobx'
 
 import { appendLinkUrl, appendTagName, getDishNameError, getNotesError } from '../../domain/dishInput'
 import { mergeSourceDish } from '../../domain/draft'
-import { filterTags, getTagKey, getTagNameError, normalizeTagName } from '../../domain/tag'
+import { filterTags, getTagKey, getTagNameError, includesTagName, normalizeTagName } from '../../domain/tag'
 
 const MAX_TAG_SUGGESTION_COUNT = 6
 
@@ -68,7 +68,7 @@ export class DishForm {
   /** The name of the tag that adding the typed text would create, or `null`. */
   get newTagName() {
     const { tagText, tagNames } = this.values
-    const isKnown = this.#findTag(tagText) || tagNames.map(getTagKey).includes(getTagKey(tagText))
+    const isKnown = this.#findTag(tagText) || includesTagName(tagNames, tagText)
     return isKnown || getTagNameError(tagText) ? null : normalizeTagName(tagText)
   }
 
