@@ -7,7 +7,7 @@ export const STAGING_DIRECTORY = 'restore'
 /** Rows, indexes and search text take about twice the size of data.json, in the write-ahead log and in the database. */
 const DATABASE_BYTES_PER_JSON_BYTE = 4
 /** The part of the progress that extraction takes. Moving the files into the media directory takes the rest. */
-const EXTRACTION_SHARE = 0.95
+const EXTRACTION_FRACTION = 0.95
 
 function getStagingPath(media) {
   return `${STAGING_DIRECTORY}/${getMediaFileName(media)}`
@@ -88,13 +88,13 @@ export class BackupRestorer {
   async #extractMedia(backup, mediaItems, { onProgress, signal }) {
     const paths = new Map(mediaItems.map(media => [backup.mediaEntries.get(media.id).name, getStagingPath(media)]))
     await this.backupReader.extractFiles(backup, paths, {
-      onProgress: fraction => onProgress(fraction * EXTRACTION_SHARE),
+      onProgress: fraction => onProgress(fraction * EXTRACTION_FRACTION),
       signal,
     })
     for (const [index, media] of mediaItems.entries()) {
       if (signal.aborted) return
       await this.fileStorage.moveFile(getStagingPath(media), getMediaPath(media, 'full'))
-      onProgress(EXTRACTION_SHARE + ((1 - EXTRACTION_SHARE) * index) / mediaItems.length)
+      onProgress(EXTRACTION_FRACTION + ((1 - EXTRACTION_FRACTION) * index) / mediaItems.length)
     }
   }
 }

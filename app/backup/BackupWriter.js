@@ -8,6 +8,7 @@ import { assertFreeSpace, assertWithinLimit, MAX_ENTRY_COUNT, MAX_JSON_BYTES } f
 import { createZipWriter, readFromFile, writeToFile } from './zipFiles'
 
 export const ARCHIVE_DIRECTORY = 'backups'
+const JSON_ENTRY_COUNT = 2
 
 /**
  * @typedef {{ path: string, size: number, exportedAt: number, dishIds: string[], missingFileCount: number }} Archive
@@ -38,7 +39,7 @@ export class BackupWriter {
     const totalBytes = mediaFiles.reduce((sum, file) => sum + file.size, manifestSource.size + dataSource.size)
     // A restore would refuse an archive over these limits.
     assertWithinLimit(`size of ${DATA_ENTRY_NAME}`, dataSource.size, MAX_JSON_BYTES)
-    assertWithinLimit('entry count', mediaFiles.length + 2, MAX_ENTRY_COUNT)
+    assertWithinLimit('entry count', mediaFiles.length + JSON_ENTRY_COUNT, MAX_ENTRY_COUNT)
     await assertFreeSpace(this.fileStorage, totalBytes)
 
     const path = `${ARCHIVE_DIRECTORY}/okawari-${lightFormat(exportedAt, 'yyyy-MM-dd-HHmmss')}.zip`

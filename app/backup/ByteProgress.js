@@ -12,8 +12,9 @@ export class ByteProgress {
     const precedingBytes = this.#completedBytes
     this.#completedBytes += entryBytes
     return (processedBytes, inputBytes) => {
-      if (entryBytes > 0)
-        this.onProgress((precedingBytes + (entryBytes * processedBytes) / inputBytes) / this.totalBytes)
+      if (entryBytes === 0) return
+      const completedEntryBytes = (entryBytes * processedBytes) / inputBytes
+      this.onProgress((precedingBytes + completedEntryBytes) / this.totalBytes)
     }
   }
 }

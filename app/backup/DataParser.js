@@ -4,9 +4,9 @@ import {
   createInvalidJsonError,
   createInvalidRecordError,
   DATA_ENTRY_NAME,
-  linkRecords,
   parseLiveRecord,
   parseSettings,
+  resolveReferences,
 } from './format'
 import { JsonStreamParser } from './JsonStreamParser'
 
@@ -31,7 +31,7 @@ export class DataParser {
   finishParsing(exportedAt) {
     const settings = parseSettings(this.#finishJson())
     const records = mapEntities(entity => [...this.#recordMaps[entity].values()])
-    return { records: linkRecords(records, exportedAt), language: settings?.language }
+    return { records: resolveReferences(records, exportedAt), language: settings?.language }
   }
 
   #finishJson() {

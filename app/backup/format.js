@@ -12,15 +12,15 @@ export const DATA_ENTRY_NAME = 'data.json'
 export const MEDIA_ENTRY_PREFIX = 'media/'
 
 // Scripts often write a space for the T, or an offset without its colon.
-const datetime = z
+const datetimeSchema = z
   .string()
   .transform(text => text.replace(' ', 'T').replace(/([+-]\d\d)(\d\d)$/, '$1:$2'))
   .pipe(z.iso.datetime({ offset: true }))
   .transform(Date.parse)
   .pipe(RECORD_SCHEMAS.dishes.shape.updatedAt)
-const deletedAtSchema = datetime.nullable().default(null)
+const deletedAtSchema = datetimeSchema.nullable().default(null)
 const formatSchema = z.object({ format: z.int().min(BACKUP_FORMAT) })
-const manifestSchema = z.object({ exportedAt: datetime })
+const manifestSchema = z.object({ exportedAt: datetimeSchema })
 const dataSchema = z.object({
   ...mapEntities(() => z.array(z.unknown())),
   // A language that this version lacks is no reason to refuse the journal.
@@ -30,18 +30,18 @@ const dataSchema = z.object({
     .catch(undefined),
 })
 
-/** Where a record in a backup differs from a stored one. `linkRecords` fills in the optional fields. */
+/** Where a record in a backup differs from a stored one. `resolveReferences` fills in the optional fields. */
 const FIELD_OVERRIDES = {
   tags: {
     name: z.string().transform(normalizeTagName).pipe(RECORD_SCHEMAS.tags.shape.name),
-    createdAt: datetime,
-    updatedAt: datetime,
+    createdAt: datetimeSchema,
+    updatedAt: datetimeSchema,
   },
-  dishes: { createdAt: datetime, updatedAt: datetime },
-  dishTags: { id: z.string().optional(), updatedAt: datetime },
-  dishLinks: { updatedAt: datetime.optional() },
-  media: { createdAt: datetime, updatedAt: datetime.optional() },
-  reminders: { updatedAt: datetime.optional() },
+  dishes: { createdAt: datetimeSchema, updatedAt: datetimeSchema },
+  dishTags: { id: z.string().optional(), updatedAt: datetimeSchema },
+  dishLinks: { updatedAt: datetimeSchema.optional() },
+  media: { createdAt: datetimeSchema, updatedAt: datetimeSchema.optional() },
+  reminders: { updatedAt: datetimeSchema.optional() },
 }
 
 const BACKUP_RECORD_SCHEMAS = mapEntities(entity =>
@@ -70,25 +70,25 @@ export function parseLiveRecord(entity, value, index) {
   return entity === 'dishTags' ? { ...record, id: getDishTagId(record.dishId, record.tagId) } : record
 }
 
-function setDefaultUpdatedAt(record, updatedAt) {
+function addDefaultUpdatedAt(record, updatedAt) {
   return record.updatedAt === undefined ? { ...record, updatedAt } : record
 }
 
 /** Drops the children of dishes and tags that are not in `records`, and gives every record an `updatedAt`. */
-export function linkRecords(records, exportedAt) {
+export function resolveReferences(records, exportedAt) {
   const dishesById = indexById(records.dishes)
   const tagIds = new Set(records.tags.map(tag => tag.id))
-  const linkedRecords = {
+  const resolvedRecords = {
     ...records,
     dishTags: records.dishTags.filter(dishTag => tagIds.has(dishTag.tagId)),
-    reminders: records.reminders.map(reminder => setDefaultUpdatedAt(reminder, exportedAt)),
+    reminders: records.reminders.map(reminder => addDefaultUpdatedAt(reminder, exportedAt)),
   }
   for (const entity of DISH_CHILD_ENTITIES) {
-    linkedRecords[entity] = linkedRecords[entity]
+    resolvedRecords[entity] = resolvedRecords[entity]
       .filter(child => dishesById.has(child.dishId))
-      .map(child => setDefaultUpdatedAt(child, dishesById.get(child.dishId).updatedAt))
+      .map(child => addDefaultUpdatedAt(child, dishesById.get(child.dishId).updatedAt))
   }
-  return linkedRecords
+  return resolvedRecords
 }
 
 function decodeManifest(bytes) {

@@ -48,7 +48,7 @@ function buildRow(context, entity, record, dishOptions) {
   return { ownerId, ...record, updatedAt: getNextUpdatedAt(isNewEdit ? context.now : record.updatedAt, storedRow) }
 }
 
-function setFileState({ availableMediaIds, storedRows }, media) {
+function addFileState({ availableMediaIds, storedRows }, media) {
   if (availableMediaIds.has(media.id)) {
     return { ...media, localUri: getMediaFileName(media), uploadState: media.ownerId ? 'queued' : 'none' }
   }
@@ -82,7 +82,7 @@ function buildRestoredRows(context, dishes) {
       if (!isMissingChild(context, entity, child, dish)) return []
       return buildRow(context, entity, child, { ...options, isNewEdit: false })
     })
-  const isWinner = (entity, record) => mode === 'replace' || isNewer(record, storedRows[entity].get(record.id))
+  const shouldRestore = (entity, record) => mode === 'replace' || isNewer(record, storedRows[entity].get(record.id))
 
   const dishTags = buildChildRows('dishTags')
   const usedTagIds = new Set(dishTags.map(dishTag => dishTag.tagId))
@@ -91,13 +91,13 @@ function buildRestoredRows(context, dishes) {
     dishes: dishes.map(dish => buildRow(context, 'dishes', dish)),
     dishTags,
     dishLinks: buildChildRows('dishLinks'),
-    media: buildChildRows('media').map(media => setFileState(context, media)),
+    media: buildChildRows('media').map(media => addFileState(context, media)),
     // A new tag has no owner. `mergeDuplicateTags` adds it to the account if a dish of the account uses it.
     tags: records.tags
-      .filter(tag => isWinner('tags', tag) || mustUndelete(storedRows.tags.get(tag.id)))
+      .filter(tag => shouldRestore('tags', tag) || mustUndelete(storedRows.tags.get(tag.id)))
       .map(tag => ({ ...buildRow(context, 'tags', tag), ownerId: storedRows.tags.get(tag.id)?.ownerId ?? null })),
     reminders: records.reminders
-      .filter(reminder => isWinner('reminders', reminder))
+      .filter(reminder => shouldRestore('reminders', reminder))
       .map(reminder => buildRow(context, 'reminders', reminder)),
   }
 }
@@ -157,14 +157,14 @@ export function planRestore(context) {
   const recoveredMedia = [...extractedMediaIds].map(id => storedRows.media.get(id)).filter(isLive)
   const restoredMediaIds = getIds(restoredRows.media)
   edits.media = edits.media.concat(
-    recoveredMedia.filter(media => !restoredMediaIds.has(media.id)).map(media => setFileState(context, media)),
+    recoveredMedia.filter(media => !restoredMediaIds.has(media.id)).map(media => addFileState(context, media)),
   )
 
-  const completedCount = isReplace ? 0 : countDishesWithRestoredChildren(unchanged, restoredRows)
+  const childrenOnlyUpdateCount = isReplace ? 0 : countDishesWithRestoredChildren(unchanged, restoredRows)
   const summary = {
     addedCount: added.length,
-    updatedCount: updated.length + completedCount,
-    unchangedCount: unchanged.length - completedCount,
+    updatedCount: updated.length + childrenOnlyUpdateCount,
+    unchangedCount: unchanged.length - childrenOnlyUpdateCount,
     deletedCount: deleted.length,
     removedCount: edits.dishes.filter(dish => !isLive(dish)).length,
     recoveredFileCount: recoveredMedia.length,

@@ -1,9 +1,9 @@
 import { DISH_CHILD_ENTITIES, ENTITIES } from '../domain/records'
 import { removeDishesFromDrafts } from './draftWrites'
+import { enqueueUploads } from './mediaWrites'
 import { selectRecords } from './recordQueries'
 import { storeLocalEdits } from './recordWrites'
 import { addUsedTagsToAccount, mergeDuplicateTags } from './tagMerge'
-import { enqueueUploads } from './TransferRepository'
 
 const IS_DEVICE_ONLY_SQL = 'deletedAt IS NULL AND ownerId IS NOT ?'
 const HAS_DEVICE_ONLY_DISH_SQL = `deletedAt IS NULL AND dishId IN (SELECT id FROM dishes WHERE ${IS_DEVICE_ONLY_SQL})`

@@ -3,7 +3,7 @@ import { ENTITIES } from '../domain/records'
 import { preserveDraftFiles } from './draftWrites'
 import { selectRecords } from './recordQueries'
 import { storeLocalEdits } from './recordWrites'
-import { JSON_LIST } from './Session'
+import { JSON_LIST_SQL } from './Session'
 import { getAccountId } from './syncState'
 import { mergeDuplicateTags } from './tagMerge'
 
@@ -26,7 +26,9 @@ const LIVE_ROW_CONDITIONS = {
 }
 
 function markDishesBackedUp(session, dishIds) {
-  return session.runStatement(`DELETE FROM dishesWithoutBackup WHERE dishId IN ${JSON_LIST}`, [JSON.stringify(dishIds)])
+  return session.runStatement(`DELETE FROM dishesWithoutBackup WHERE dishId IN ${JSON_LIST_SQL}`, [
+    JSON.stringify(dishIds),
+  ])
 }
 
 export class BackupRepository {

@@ -44,17 +44,17 @@ export class DishHistoryRepository {
   /** Resolves to the latest `limit` of the other entries that have the name of entry `dishId`, and their total count. */
   listOtherEntries(dishId, limit) {
     return this.database.read(async session => {
-      const name = await session.selectRow(
+      const indexRow = await session.selectRow(
         `SELECT foldedName, entryCount FROM dishes CROSS JOIN dishNameIndex USING (foldedName)
          WHERE id = ? AND deletedAt IS NULL`,
         [dishId],
       )
-      if (!name) return { dishes: [], totalCount: 0 }
+      if (!indexRow) return { dishes: [], totalCount: 0 }
       const source = {
         sql: 'SELECT id, cookedOn, createdAt FROM dishes WHERE foldedName = ? AND deletedAt IS NULL AND id <> ?',
-        parameters: [name.foldedName, dishId],
+        parameters: [indexRow.foldedName, dishId],
       }
-      return { dishes: await selectDishPage(session, source, { limit }), totalCount: name.entryCount - 1 }
+      return { dishes: await selectDishPage(session, source, { limit }), totalCount: indexRow.entryCount - 1 }
     })
   }
 }

@@ -1,4 +1,4 @@
-import { JSON_LIST } from './Session'
+import { JSON_LIST_SQL } from './Session'
 
 export class MediaRepository {
   constructor({ database }) {
@@ -8,7 +8,7 @@ export class MediaRepository {
   /** Resolves to the Set of those `mediaIds` that have a live row. */
   async findLiveMediaIds(mediaIds) {
     const rows = await this.database.read(session =>
-      session.selectRows(`SELECT id FROM media WHERE id IN ${JSON_LIST} AND deletedAt IS NULL`, [
+      session.selectRows(`SELECT id FROM media WHERE id IN ${JSON_LIST_SQL} AND deletedAt IS NULL`, [
         JSON.stringify(mediaIds),
       ]),
     )

@@ -1,7 +1,7 @@
 import { createExcerpt } from '../domain/searchExcerpt'
 import { createSpellingPattern, listSpellings, splitIntoSegments } from '../domain/spellings'
 import { selectDishPage } from './dishSummaries'
-import { JSON_LIST } from './Session'
+import { JSON_LIST_SQL } from './Session'
 
 // GLOB scans in about three quarters of the time of instr().
 const SUBSTRING_MATCH_SQL = "foldedText GLOB '*' || ? || '*'"
@@ -32,7 +32,7 @@ function createTermCondition(term) {
 function createTagsCondition(tagIds) {
   // The unary plus makes the planner read the dish's few tags, and not probe each of `tagIds`.
   return {
-    sql: `EXISTS (SELECT 1 FROM dishTagIndex WHERE dishId = dishSearchIndex.dishId AND +tagId IN ${JSON_LIST})`,
+    sql: `EXISTS (SELECT 1 FROM dishTagIndex WHERE dishId = dishSearchIndex.dishId AND +tagId IN ${JSON_LIST_SQL})`,
     parameters: [JSON.stringify(tagIds)],
   }
 }

@@ -7,8 +7,8 @@
  * @property {{ id: string, kind: string }[]} deletedMedia The media whose files can now be deleted.
  */
 
-/** Matches a column against a list passed as one JSON parameter: `WHERE id IN ${JSON_LIST}`. */
-export const JSON_LIST = '(SELECT value FROM json_each(?))'
+/** Matches a column against a list passed as one JSON parameter: `WHERE id IN ${JSON_LIST_SQL}`. */
+export const JSON_LIST_SQL = '(SELECT value FROM json_each(?))'
 
 /** Exclusive access to the connection, valid during one `Database.read` or `Database.write` callback. */
 export class Session {

@@ -1,11 +1,11 @@
 import { groupByKey } from '../domain/collections'
 import { toSyncedRecord } from '../domain/tombstones'
 import { getEarliestTryAt, postponeEntries, PUSH_QUEUE, releaseEntries } from './backoff'
+import { enqueueUploads } from './mediaWrites'
 import { dequeueRecords } from './outbox'
 import { getRecordsById } from './recordQueries'
 import { applyServerRecords } from './serverRecords'
-import { mergeDuplicateTags, reviveUsedTags } from './tagMerge'
-import { enqueueUploads } from './TransferRepository'
+import { mergeDuplicateTags, undeleteUsedTags } from './tagMerge'
 
 const IS_DUE_SQL = 'ownerId = ? AND nextTryAt = 0'
 
@@ -69,11 +69,11 @@ export class SyncRepository {
     })
   }
 
-  postponeItem({ entity, record }) {
+  postponeOperation({ entity, record }) {
     return this.#postponeOperations({ sql: 'entity = ? AND entityId = ?', parameters: [entity, record.id] })
   }
 
-  postponeDueItems({ shouldRestartCount }) {
+  postponeDueOperations({ shouldRestartCount }) {
     return this.#postponeOperations({ sql: IS_DUE_SQL, parameters: [this.accountId] }, shouldRestartCount)
   }
 
@@ -105,7 +105,7 @@ export class SyncRepository {
   completePull(pullCursor) {
     return this.database.write(async session => {
       await mergeDuplicateTags(session, this.clock.now())
-      await reviveUsedTags(session, this.accountId, this.clock.now())
+      await undeleteUsedTags(session, this.accountId, this.clock.now())
       await session.runStatement('UPDATE syncAccount SET pullCursor = ?', [pullCursor])
     })
   }
@@ -125,8 +125,8 @@ export class SyncRepository {
     await this.#applyServerRecords(session, entity, serverRecords)
 
     if (entity !== 'media') return
-    const revivedMediaIds = outcomes.filter(mayHaveReplacedDeletion).map(({ record }) => record.id)
-    await enqueueUploads(session, revivedMediaIds)
+    const undeletedMediaIds = outcomes.filter(mayHaveReplacedDeletion).map(({ record }) => record.id)
+    await enqueueUploads(session, undeletedMediaIds)
   }
 
   #applyServerRecords(session, entity, records) {

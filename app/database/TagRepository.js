@@ -49,11 +49,11 @@ export class TagRepository {
     return this.database.write(async session => {
       const tag = await getRecord(session, 'tags', tagId)
       if (!isLive(tag)) return
-      const links = await selectRecords(session, 'dishTags', 'tagId = ? AND deletedAt IS NULL', [tagId])
+      const dishTags = await selectRecords(session, 'dishTags', 'tagId = ? AND deletedAt IS NULL', [tagId])
       const now = this.clock.now()
       await storeLocalEdits(session, {
         tags: [markDeleted(tag, now)],
-        dishTags: links.map(link => markDeleted(link, now)),
+        dishTags: dishTags.map(dishTag => markDeleted(dishTag, now)),
       })
     })
   }

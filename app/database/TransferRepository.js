@@ -1,30 +1,13 @@
 import { getMediaFileName } from '../domain/mediaPaths'
 import { postponeEntries, UPLOAD_QUEUE } from './backoff'
-import { JSON_LIST } from './Session'
-
-export const HAS_LIVE_DISH_SQL = 'EXISTS (SELECT 1 FROM dishes WHERE id = media.dishId AND deletedAt IS NULL)'
+import { updateMedia } from './mediaWrites'
+import { HAS_LIVE_DISH_SQL } from './syncState'
 
 // A file follows its record and its dish, so that the server never stores a file that its purge cannot find.
 const IS_DUE_SQL = `
   ${UPLOAD_QUEUE.conditionSql} AND uploadNextTryAt = 0 AND ${HAS_LIVE_DISH_SQL}
   AND NOT EXISTS (SELECT 1 FROM outbox WHERE entity = 'media' AND entityId = media.id)
   AND NOT EXISTS (SELECT 1 FROM outbox WHERE entity = 'dishes' AND entityId = media.dishId)`
-
-/** Changes device-only columns, so `updatedAt` stays as it is and nothing enters the outbox. */
-async function updateMedia(session, assignmentsSql, conditionSql, parameters) {
-  const rows = await session.selectRows(
-    `UPDATE media SET ${assignmentsSql} WHERE ${conditionSql} AND +deletedAt IS NULL RETURNING id, kind, dishId`,
-    parameters,
-  )
-  for (const { dishId } of rows) session.change.dishIds.add(dishId)
-  return rows
-}
-
-export function enqueueUploads(session, mediaIds) {
-  return updateMedia(session, "uploadState = 'queued', uploadAttempts = 0, uploadNextTryAt = 0", `id IN ${JSON_LIST}`, [
-    JSON.stringify(mediaIds),
-  ])
-}
 
 /** The state of one account's uploads and downloads. */
 export class TransferRepository {

@@ -34,6 +34,7 @@ export async function postponeEntries(session, queue, selection, { now, shouldRe
      WHERE ${selection.sql}`,
     [now, JSON.stringify(RETRY_DELAYS_MS), MAX_RETRY_DELAY_MS, ...selection.parameters],
   )
+  // `syncState` can enter or leave `error` for any number of dishes.
   if (maxAttempts + 1 >= ERROR_ATTEMPT_COUNT) session.change.affectsAllDishes = true
 }
 

@@ -3,7 +3,7 @@ import { getMediaFileName } from '../domain/mediaPaths'
 import { getDishTagId, isLive, markDeleted, markEdited, RECORD_SCHEMAS } from '../domain/records'
 import { getTagKey, normalizeTagName } from '../domain/tag'
 import { getRecord, getRecordsById, selectDishChildren, selectRecords } from './recordQueries'
-import { JSON_LIST } from './Session'
+import { JSON_LIST_SQL } from './Session'
 import { getAccountId } from './syncState'
 import { getMergeTargets } from './tagMerge'
 
@@ -47,7 +47,7 @@ async function getShownTags({ session, baseDish }) {
 async function resolveTags(context, tagNames) {
   const { session, dish, accountId, now, generateId } = context
   const names = removeDuplicates(tagNames.map(normalizeTagName), getTagKey)
-  const liveTags = await selectRecords(session, 'tags', `nameKey IN ${JSON_LIST} AND deletedAt IS NULL`, [
+  const liveTags = await selectRecords(session, 'tags', `nameKey IN ${JSON_LIST_SQL} AND deletedAt IS NULL`, [
     JSON.stringify(names.map(getTagKey)),
   ])
   const isDishSynced = accountId !== null && dish.ownerId === accountId
@@ -65,13 +65,13 @@ async function resolveTags(context, tagNames) {
 async function buildDishTagEdits(context, tags, shownTags) {
   const { session, dish, baseDish } = context
   const liveDishTags = await selectDishChildren(session, 'dishTags', dish.id)
-  const linkedTagIds = liveDishTags.map(dishTag => dishTag.tagId)
-  const linkedTags = await getRecordsById(session, 'tags', linkedTagIds)
-  // Keeping a link that predates its tag's deletion would count as a new use of the tag, which revives it.
-  const isLinkedBeforeDeletion = tag =>
-    liveDishTags.some(link => link.tagId === tag.id && link.updatedAt <= tag.updatedAt)
-  const deletedTags = [...linkedTags.values()].filter(
-    tag => !isLive(tag) && tag.mergedIntoTagId === null && isLinkedBeforeDeletion(tag),
+  const assignedTagIds = liveDishTags.map(dishTag => dishTag.tagId)
+  const assignedTags = await getRecordsById(session, 'tags', assignedTagIds)
+  // Keeping a dishTag that predates its tag's deletion would count as a new use of the tag, which undeletes it.
+  const isAssignedBeforeDeletion = tag =>
+    liveDishTags.some(dishTag => dishTag.tagId === tag.id && dishTag.updatedAt <= tag.updatedAt)
+  const deletedTags = [...assignedTags.values()].filter(
+    tag => !isLive(tag) && tag.mergedIntoTagId === null && isAssignedBeforeDeletion(tag),
   )
   return buildChildEdits(context, 'dishTags', {
     liveChildren: liveDishTags,

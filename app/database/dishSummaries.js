@@ -1,4 +1,4 @@
-import { JSON_LIST } from './Session'
+import { JSON_LIST_SQL } from './Session'
 import { SYNC_STATE_SQL } from './syncState'
 
 /**
@@ -63,7 +63,7 @@ export function selectDishPage(session, source, { limit, after, dishIds }, extra
     parameters.push(after.cookedOn, after.createdAt, after.id)
   }
   if (dishIds) {
-    conditions.push(`id IN ${JSON_LIST}`)
+    conditions.push(`id IN ${JSON_LIST_SQL}`)
     parameters.push(JSON.stringify(dishIds))
   }
   // Without the unary plus, SQLite compiles the statement a second time once the limit is bound.

@@ -25,7 +25,7 @@ async function changeOutbox(session, sql, operations) {
 
 /** Adds or resets the outbox operation of each record that has an `ownerId`, and removes that of any other. */
 export async function enqueueRecords(session, recordsByEntity) {
-  // A tag that is written together with a link to it counts as part of that link's dish.
+  // A tag that is written together with one of its `dishTags` counts as part of that record's dish.
   const dishIdsByTagId = new Map(recordsByEntity.dishTags?.map(dishTag => [dishTag.tagId, dishTag.dishId]))
   const getDishId = (entity, record) => {
     if (entity === 'dishes') return record.id

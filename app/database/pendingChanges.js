@@ -1,6 +1,5 @@
-import { JSON_LIST } from './Session'
-import { IS_UPLOAD_UNFINISHED_SQL } from './syncState'
-import { HAS_LIVE_DISH_SQL } from './TransferRepository'
+import { JSON_LIST_SQL } from './Session'
+import { HAS_LIVE_DISH_SQL, IS_UPLOAD_UNFINISHED_SQL } from './syncState'
 
 /**
  * Returns `{ dishId, maxAttempts }` for each dish of the account that has an outbox operation or an unfinished upload.
@@ -9,7 +8,7 @@ import { HAS_LIVE_DISH_SQL } from './TransferRepository'
 export function selectPendingDishes(session, accountId, dishIds) {
   // The unary plus makes the planner look up the given dishes, and not read the account's whole queue.
   const [conditionSql, parameters] = dishIds
-    ? [`+ownerId = ? AND dishId IN ${JSON_LIST}`, [accountId, JSON.stringify(dishIds)]]
+    ? [`+ownerId = ? AND dishId IN ${JSON_LIST_SQL}`, [accountId, JSON.stringify(dishIds)]]
     : ['ownerId = ? AND +dishId IS NOT NULL', [accountId]]
   return session.selectRows(
     `SELECT dishId, max(attempts) AS maxAttempts FROM (

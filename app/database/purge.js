@@ -12,8 +12,8 @@ function toTombstoneRow(entity, row) {
 
 /**
  * An orphan is a live child of a deleted dish: one device added it while another deleted the dish. Those of the
- * signed-in account are left to the server, because only it knows that no edit has revived the dish. The others become
- * tombstones without an owner, so the server's version replaces them if their account signs in again.
+ * signed-in account are left to the server, because only it knows that no edit has undeleted the dish. The others
+ * become tombstones without an owner, so the server's version replaces them if their account signs in again.
  */
 async function deleteUnsyncedOrphans(session, entity, now) {
   const accountId = await getAccountId(session)
@@ -30,7 +30,7 @@ async function deleteUnsyncedOrphans(session, entity, now) {
 }
 
 /** Returns whether more rows may remain. */
-async function shrinkExpiredRows(session, entity, now) {
+async function purgeExpiredRows(session, entity, now) {
   const rows = await selectRecords(
     session,
     entity,
@@ -41,11 +41,11 @@ async function shrinkExpiredRows(session, entity, now) {
   return rows.length === ROWS_PER_TRANSACTION
 }
 
-/** Shrinks to tombstones the records deleted 30 days before `now`, and the live children of such dishes. */
+/** Replaces with tombstones the records deleted 30 days before `now`, and the live children of such dishes. */
 export async function purgeDeletedRecords(database, now) {
   for (const entity of DISH_CHILD_ENTITIES) await database.write(session => deleteUnsyncedOrphans(session, entity, now))
   for (const entity of ENTITIES) {
     let hasMoreRows = true
-    while (hasMoreRows) hasMoreRows = await database.write(session => shrinkExpiredRows(session, entity, now))
+    while (hasMoreRows) hasMoreRows = await database.write(session => purgeExpiredRows(session, entity, now))
   }
 }

@@ -1,5 +1,5 @@
 import { indexById } from '../domain/collections'
-import { JSON_LIST } from './Session'
+import { JSON_LIST_SQL } from './Session'
 
 function decodeReminder(row) {
   return row.time === null ? row : { ...row, weekdays: JSON.parse(row.weekdays), enabled: row.enabled === 1 }
@@ -17,7 +17,7 @@ export async function selectRecords(session, entity, conditionSql, parameters) {
 /** Returns a Map from id to row, deleted rows included. */
 export async function getRecordsById(session, entity, ids) {
   if (ids.length === 0) return new Map()
-  const records = await selectRecords(session, entity, `id IN ${JSON_LIST}`, [JSON.stringify(ids)])
+  const records = await selectRecords(session, entity, `id IN ${JSON_LIST_SQL}`, [JSON.stringify(ids)])
   return indexById(records)
 }
 

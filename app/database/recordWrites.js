@@ -5,7 +5,7 @@ import { getTagKey } from '../domain/tag'
 import { refreshDishIndexes } from './dishIndexes'
 import { enqueueRecords } from './outbox'
 import { getRecordsById } from './recordQueries'
-import { JSON_LIST } from './Session'
+import { JSON_LIST_SQL } from './Session'
 
 const ROWS_PER_STATEMENT = 500
 
@@ -54,7 +54,7 @@ async function selectDishIdsOfChangedTags(session, tags) {
     .filter(tag => storedTags.get(tag.id)?.name !== tag.name || storedTags.get(tag.id)?.deletedAt !== tag.deletedAt)
     .map(tag => tag.id)
   const rows = await session.selectRows(
-    `SELECT dishId FROM dishTags WHERE tagId IN ${JSON_LIST} AND deletedAt IS NULL`,
+    `SELECT dishId FROM dishTags WHERE tagId IN ${JSON_LIST_SQL} AND deletedAt IS NULL`,
     [JSON.stringify(changedTagIds)],
   )
   return rows.map(row => row.dishId)

@@ -5,7 +5,7 @@ import { preserveDraftFiles } from './draftWrites'
 import { dequeueRecords } from './outbox'
 import { getRecordsById, selectRecords } from './recordQueries'
 import { storeRecords } from './recordWrites'
-import { JSON_LIST } from './Session'
+import { JSON_LIST_SQL } from './Session'
 import { moveDishTags } from './tagMerge'
 
 /** @typedef {{ record: object, row: object | undefined }} Update A server record, and the stored row with its id. */
@@ -16,14 +16,14 @@ async function excludeDeviceOnlyUpdates(session, entity, updates, accountId) {
   if (!DISH_CHILD_ENTITIES.includes(entity)) {
     const isDeviceOnly = ({ row }) => isLive(row) && row.ownerId !== accountId
     const skippedUpdates = updates.filter(update => isDeviceOnly(update) && isLive(update.record))
-    await session.runStatement(`UPDATE ${entity} SET hasSkippedRecord = 1 WHERE id IN ${JSON_LIST}`, [
+    await session.runStatement(`UPDATE ${entity} SET hasSkippedRecord = 1 WHERE id IN ${JSON_LIST_SQL}`, [
       JSON.stringify(skippedUpdates.map(({ record }) => record.id)),
     ])
     return updates.filter(update => !isDeviceOnly(update))
   }
   const getDishId = ({ record, row }) => row?.dishId ?? record.dishId
   const deviceOnlyDishes = await session.selectRows(
-    `SELECT id FROM dishes WHERE id IN ${JSON_LIST} AND +deletedAt IS NULL AND ownerId IS NOT ?`,
+    `SELECT id FROM dishes WHERE id IN ${JSON_LIST_SQL} AND +deletedAt IS NULL AND ownerId IS NOT ?`,
     [JSON.stringify(updates.map(getDishId)), accountId],
   )
   const deviceOnlyDishIds = new Set(deviceOnlyDishes.map(dish => dish.id))
@@ -39,7 +39,7 @@ async function preserveDeviceOnlyTags(session, updates, { accountId, now, genera
   const dishTags = await selectRecords(
     session,
     'dishTags',
-    `tagId IN ${JSON_LIST} AND deletedAt IS NULL AND ownerId IS NOT ?`,
+    `tagId IN ${JSON_LIST_SQL} AND deletedAt IS NULL AND ownerId IS NOT ?`,
     [JSON.stringify(changedTags.map(tag => tag.id)), accountId],
   )
   const usedTags = changedTags.filter(tag => dishTags.some(dishTag => dishTag.tagId === tag.id))
@@ -54,7 +54,7 @@ function isAlreadyApplied({ record, row }, accountId) {
 
 function buildRow(entity, { record, row }, accountId) {
   const newRow = { ...record, ownerId: accountId }
-  // A tombstone has no name, which reviveUsedTags needs. The device's own purge removes it later.
+  // A tombstone has no name, which undeleteUsedTags needs. The device's own purge removes it later.
   if (entity === 'tags') return { name: row?.name, createdAt: row?.createdAt, ...newRow }
   if (entity === 'media') return { ...newRow, localUri: row?.localUri, uploadState: row?.uploadState ?? 'none' }
   return newRow

@@ -5,6 +5,9 @@ const ACCOUNT_ID_SQL = '(SELECT accountId FROM syncAccount)'
 /** SQLite uses the index mediaByUploadOrder only for a query that contains this exact condition. */
 export const IS_UPLOAD_UNFINISHED_SQL = "uploadState IN ('queued', 'uploading', 'failed')"
 
+/** Whether the `media` row in scope belongs to a live dish. */
+export const HAS_LIVE_DISH_SQL = 'EXISTS (SELECT 1 FROM dishes WHERE id = media.dishId AND deletedAt IS NULL)'
+
 const UNFINISHED_UPLOADS_SQL = `
   SELECT 1 FROM media WHERE dishId = dishes.id AND deletedAt IS NULL AND ${IS_UPLOAD_UNFINISHED_SQL}`
 

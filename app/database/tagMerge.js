@@ -5,7 +5,7 @@ import { getDishTagId, isLive, markEdited } from '../domain/records'
 import { markSuperseded } from '../domain/tombstones'
 import { getRecordsById, selectRecords } from './recordQueries'
 import { storeLocalEdits } from './recordWrites'
-import { JSON_LIST } from './Session'
+import { JSON_LIST_SQL } from './Session'
 import { getAccountId } from './syncState'
 
 /** Returns the id at the end of the chain that starts at `tagId`, or `null` if the chain is a cycle. */
@@ -28,20 +28,22 @@ export async function getMergeTargets(session) {
   return new Map(entries.filter(([, targetId]) => targetId !== null))
 }
 
-/** Replaces each of the live `dishTags` by a link to the tag that `targetIds` maps its `tagId` to. */
+/** Replaces each of the live `dishTags` by one for the tag that `targetIds` maps its `tagId` to. */
 export async function moveDishTags(session, dishTags, targetIds, now) {
-  const movedLinks = dishTags.map(link => {
-    const tagId = targetIds.get(link.tagId)
-    return { ...link, id: getDishTagId(link.dishId, tagId), tagId }
+  const movedDishTags = dishTags.map(dishTag => {
+    const tagId = targetIds.get(dishTag.tagId)
+    return { ...dishTag, id: getDishTagId(dishTag.dishId, tagId), tagId }
   })
-  const movedLinkIds = movedLinks.map(link => link.id)
-  const storedLinks = await getRecordsById(session, 'dishTags', movedLinkIds)
+  const movedIds = movedDishTags.map(dishTag => dishTag.id)
+  const storedDishTags = await getRecordsById(session, 'dishTags', movedIds)
   const isAlreadyStored = ({ id, updatedAt }) =>
-    isLive(storedLinks.get(id)) && storedLinks.get(id).updatedAt >= updatedAt
-  const newLinks = removeDuplicates(movedLinks, link => link.id)
-    .filter(link => !isAlreadyStored(link))
-    .map(link => markEdited({ ...link, updatedAt: storedLinks.get(link.id)?.updatedAt }, link.updatedAt))
-  await storeLocalEdits(session, { dishTags: [...newLinks, ...dishTags.map(link => markSuperseded(link, now))] })
+    isLive(storedDishTags.get(id)) && storedDishTags.get(id).updatedAt >= updatedAt
+  const newDishTags = removeDuplicates(movedDishTags, dishTag => dishTag.id)
+    .filter(dishTag => !isAlreadyStored(dishTag))
+    .map(dishTag => markEdited({ ...dishTag, updatedAt: storedDishTags.get(dishTag.id)?.updatedAt }, dishTag.updatedAt))
+  await storeLocalEdits(session, {
+    dishTags: [...newDishTags, ...dishTags.map(dishTag => markSuperseded(dishTag, now))],
+  })
 }
 
 /** `tags` are in id order. An account's tag is preferred, so that a tag from outside never changes the account. */
@@ -51,14 +53,14 @@ function chooseMergeTarget(tags, accountId) {
 }
 
 async function mergeSameNameTags(session, accountId, now) {
-  const clashingTags = await selectRecords(
+  const duplicateTags = await selectRecords(
     session,
     'tags',
     `deletedAt IS NULL
      AND nameKey IN (SELECT nameKey FROM tags WHERE deletedAt IS NULL GROUP BY nameKey HAVING count(*) > 1)
      ORDER BY id`,
   )
-  const mergedTags = [...groupByKey(clashingTags, tag => tag.nameKey).values()].flatMap(tags => {
+  const mergedTags = [...groupByKey(duplicateTags, tag => tag.nameKey).values()].flatMap(tags => {
     const target = chooseMergeTarget(tags, accountId)
     // A merge across owners stays on this device. A synced merge thus always points to a lower id, and forms no cycle.
     const getOwnerId = tag => (tag.ownerId === target.ownerId ? tag.ownerId : null)
@@ -69,12 +71,12 @@ async function mergeSameNameTags(session, accountId, now) {
   await storeLocalEdits(session, { tags: mergedTags })
 }
 
-async function moveLinksOfMergedTags(session, now) {
+async function moveDishTagsOfMergedTags(session, now) {
   const targetIds = await getMergeTargets(session)
-  const staleLinks = await selectRecords(session, 'dishTags', `tagId IN ${JSON_LIST} AND deletedAt IS NULL`, [
+  const staleDishTags = await selectRecords(session, 'dishTags', `tagId IN ${JSON_LIST_SQL} AND deletedAt IS NULL`, [
     JSON.stringify([...targetIds.keys()]),
   ])
-  await moveDishTags(session, staleLinks, targetIds, now)
+  await moveDishTags(session, staleDishTags, targetIds, now)
 }
 
 /** Adds to the account each tag that one of its dishes uses. */
@@ -90,18 +92,18 @@ export async function addUsedTagsToAccount(session, accountId) {
 }
 
 /**
- * Merges live tags that have the same name, moves the links of every merged tag to its target, and adds the tags of
- * synced dishes to the account. A rename, a pull and a restore each end with this.
+ * Merges live tags that have the same name, moves the `dishTags` of every merged tag to its target, and adds the tags
+ * of synced dishes to the account. A rename, a pull and a restore each end with this.
  */
 export async function mergeDuplicateTags(session, now) {
   const accountId = await getAccountId(session)
   await mergeSameNameTags(session, accountId, now)
-  await moveLinksOfMergedTags(session, now)
+  await moveDishTagsOfMergedTags(session, now)
   if (accountId !== null) await addUsedTagsToAccount(session, accountId)
 }
 
-/** Revives each deleted tag of the account with which another device saved a dish after the deletion. */
-export async function reviveUsedTags(session, accountId, now) {
+/** Undeletes each deleted tag of the account with which another device saved a dish after the deletion. */
+export async function undeleteUsedTags(session, accountId, now) {
   const tags = await session.selectRows(
     `SELECT tags.*, max(dishTags.updatedAt) AS lastUsedAt
      FROM tags

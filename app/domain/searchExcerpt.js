@@ -35,7 +35,7 @@ function findMatchRange(foldedSubstrings, pattern) {
 }
 
 /** Cuts a long `line` down to the chunks around its first match, so that it is never split into 20,000 characters. */
-function narrowLine(line, pattern) {
+function truncateAroundMatch(line, pattern) {
   if (line.length <= CHUNK_LENGTH) return line
   const chunks = line.match(CHUNK_PATTERN)
   const range = findMatchRange(chunks.map(foldSearchText), pattern)
@@ -69,7 +69,7 @@ export function createExcerpt(notes, pattern) {
     .findIndex(line => pattern.test(line))
   if (lineIndex === -1) return []
 
-  const characters = narrowLine(notes.split('\n')[lineIndex].trim(), pattern).match(CHARACTER_PATTERN)
+  const characters = truncateAroundMatch(notes.split('\n')[lineIndex].trim(), pattern).match(CHARACTER_PATTERN)
   const range = findMatchRange(characters.map(foldCharacter), pattern)
   // In scripts such as Tamil, folding composes marks that CHARACTER_PATTERN leaves separate.
   if (!range) return []

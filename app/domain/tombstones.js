@@ -2,7 +2,7 @@ import { millisecondsInDay } from 'date-fns/constants'
 
 import { RECORD_SCHEMAS, TOMBSTONE_SCHEMAS } from './records'
 
-/** A deleted record keeps its content for this long, and then shrinks to a tombstone. */
+/** A deleted record keeps its content for this long, and then becomes a tombstone. */
 export const DELETED_CONTENT_RETENTION_MS = 30 * millisecondsInDay
 
 /** By entity, a column that is `null` only in the row of a tombstone. */

@@ -111,9 +111,11 @@ export class AccountStore {
   async signOut({ shouldKeepCopy, shouldSkipChecks = false, onProgress, signal }) {
     if (!shouldSkipChecks) {
       await waitUnlessAborted(shouldKeepCopy ? this.syncStore.syncRecords() : this.syncStore.syncNow(), signal)
-      const obstacle = await (shouldKeepCopy ? this.#downloadCopy({ onProgress, signal }) : this.#findPendingChanges())
+      const failedCheck = await (shouldKeepCopy
+        ? this.#downloadCopy({ onProgress, signal })
+        : this.#findPendingChanges())
       if (signal?.aborted) return { status: 'cancelled' }
-      if (obstacle) return obstacle
+      if (failedCheck) return failedCheck
     }
     await this.#changeSignedInAccount(() => this.#endSession({ shouldKeepCopy }))
     return { status: 'done' }
@@ -126,9 +128,9 @@ export class AccountStore {
       if (!hasAllRecords && this.isSignedIn && !signal?.aborted) {
         throw this.syncStore.lastError ?? new CloudError('unreachable', 'Cannot pull the records to keep while offline')
       }
-      const obstacle = await this.#downloadCopy({ onProgress, signal })
+      const failedCheck = await this.#downloadCopy({ onProgress, signal })
       if (signal?.aborted) return { status: 'cancelled' }
-      if (obstacle) return obstacle
+      if (failedCheck) return failedCheck
     }
     await this.#changeSignedInAccount(async () => {
       await this.auth.deleteAccount()
@@ -204,7 +206,7 @@ export class AccountStore {
     return failedCount > 0 ? { status: 'downloadsFailed', count: failedCount } : null
   }
 
-  /** Counts afresh, because `syncStore.pendingCount` is 0 while the merge choice is pending. */
+  /** Queries the database, because `syncStore.pendingCount` is 0 while the merge choice is pending. */
   async #findPendingChanges() {
     const counter = new PendingChangeCounter({ database: this.database, accountId: this.accountId })
     const { pendingCount } = await counter.countChanges(null)

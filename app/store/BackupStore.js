@@ -1,9 +1,9 @@
 import { STAGING_DIRECTORY } from '../backup/BackupRestorer'
 import { ARCHIVE_DIRECTORY } from '../backup/BackupWriter'
 import { BackupRepository } from '../database/BackupRepository'
-import { CreateBackupFlow } from './CreateBackupFlow'
+import { CreateBackupFlow } from './backup/CreateBackupFlow'
+import { RestoreFlow } from './backup/RestoreFlow'
 import { LiveQuery } from './LiveQuery'
-import { RestoreFlow } from './RestoreFlow'
 
 /** The Journal suggests a backup once this many dishes are in none. */
 export const NOTICE_DISH_COUNT = 20

@@ -15,11 +15,11 @@ export class CalendarStore {
   constructor({ database, dateStore }) {
     this.database = database
     this.dateStore = dateStore
-    this.repository = new CalendarRepository({ database })
+    this.calendarRepository = new CalendarRepository({ database })
     makeObservable(this, { selectedMonth: observable, selectMonth: action.bound })
 
     /** Its value is a `CalendarMonth`. It holds the previous month until the selected one has loaded. */
-    this.monthQuery = new LiveQuery(database, () => this.repository.getMonth(this.month), affectsAnyDish)
+    this.monthQuery = new LiveQuery(database, () => this.calendarRepository.getMonth(this.month), affectsAnyDish)
     /** Its value is `{ hasDishes, dishesToRepeat, anniversaryDishes }`. */
     this.overviewQuery = new LiveQuery(database, () => this.#loadOverview(), affectsAnyDish)
     reaction(() => this.month, this.monthQuery.reload)
@@ -39,19 +39,19 @@ export class CalendarStore {
   }
 
   createDayQuery(cookedOn) {
-    return new DishListQuery(this.database, limit => this.repository.listDishesOfDay(cookedOn, limit))
+    return new DishListQuery(this.database, limit => this.calendarRepository.listDishesOfDay(cookedOn, limit))
   }
 
   createMonthlyCountsQuery(year) {
-    return new LiveQuery(this.database, () => this.repository.countDishesByMonth(year), affectsAnyDish)
+    return new LiveQuery(this.database, () => this.calendarRepository.countDishesByMonth(year), affectsAnyDish)
   }
 
   async #loadOverview() {
     const { today } = this.dateStore
     return {
-      hasDishes: await this.repository.hasDishes(),
-      dishesToRepeat: await this.repository.listDishesToRepeat(today, MAX_REPEAT_DISH_COUNT),
-      anniversaryDishes: await this.repository.listAnniversaryDishes(today, MAX_ANNIVERSARY_DISH_COUNT),
+      hasDishes: await this.calendarRepository.hasDishes(),
+      dishesToRepeat: await this.calendarRepository.listDishesToRepeat(today, MAX_REPEAT_DISH_COUNT),
+      anniversaryDishes: await this.calendarRepository.listAnniversaryDishes(today, MAX_ANNIVERSARY_DISH_COUNT),
     }
   }
 }

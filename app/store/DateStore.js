@@ -5,6 +5,8 @@ import { addCalendarDays, parseCalendarDate, toCalendarDate } from '../domain/ca
 /** Keeps `today` current, so that a screen that stays mounted overnight shows the new date. */
 export class DateStore {
   today
+  #unsubscribe = null
+  #cancelTimer = null
 
   constructor({ clock, appLifecycle }) {
     this.clock = clock
@@ -14,20 +16,20 @@ export class DateStore {
   }
 
   start() {
-    this.unsubscribe = this.appLifecycle.subscribe(this.refreshToday)
+    this.#unsubscribe = this.appLifecycle.subscribe(this.refreshToday)
     this.refreshToday()
   }
 
   stop() {
-    this.unsubscribe?.()
-    this.cancelTimer?.()
+    this.#unsubscribe?.()
+    this.#cancelTimer?.()
   }
 
   refreshToday() {
     const now = this.clock.now()
     this.today = toCalendarDate(now)
     const nextMidnight = parseCalendarDate(addCalendarDays(this.today, 1))
-    this.cancelTimer?.()
-    this.cancelTimer = this.clock.startTimer(this.refreshToday, nextMidnight.getTime() - now)
+    this.#cancelTimer?.()
+    this.#cancelTimer = this.clock.startTimer(this.refreshToday, nextMidnight.getTime() - now)
   }
 }

@@ -15,7 +15,7 @@ import { loadSourceDish } from './editor/loadSourceDish'
 
 /** Opens editors, and recovers the drafts of editors that an earlier launch left open. */
 export class EditorStore {
-  /** The stored drafts that have not been answered in this launch, the latest first. */
+  /** The stored drafts that have not been resumed or dismissed in this launch, the latest first. */
   recoveredDrafts = []
 
   constructor(dependencies) {

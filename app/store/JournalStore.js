@@ -10,6 +10,7 @@ const EMPTY_FILTER = { minRating: 0, tagId: null }
 export class JournalStore {
   filter = EMPTY_FILTER
   list = new PagedDishList()
+  #unsubscribe = null
 
   constructor({ database, dishRepository, tagRepository }) {
     this.database = database
@@ -34,12 +35,12 @@ export class JournalStore {
   }
 
   start() {
-    this.unsubscribe = this.database.subscribe(change => this.#applyChange(change))
+    this.#unsubscribe = this.database.subscribe(change => this.#applyChange(change))
     return this.clearFilter()
   }
 
   stop() {
-    this.unsubscribe?.()
+    this.#unsubscribe?.()
   }
 
   setFilter(changes) {

@@ -16,8 +16,9 @@ export class ReminderStore {
   /** The number of weekly notifications that the reminders ask for, which can exceed MAX_SLOT_COUNT after a merge. */
   slotCount = 0
   #schedulingMutex = new Mutex()
-  /** Identifies what this launch has scheduled. Every launch starts anew, because Android can drop listed alarms. */
+  /** Identifies what this launch has scheduled. Every launch reschedules, because Android can drop listed alarms. */
   #scheduleKey = null
+  #disposers = []
 
   constructor({ database, clock, generateId, notifier, appLifecycle, settingsStore }) {
     this.database = database
@@ -57,7 +58,7 @@ export class ReminderStore {
   }
 
   start() {
-    this.disposers = [
+    this.#disposers = [
       this.database.subscribe(change => this.#applyChange(change)),
       this.appLifecycle.subscribe(state => state === 'foreground' && this.rescheduleNotifications()),
       reaction(
@@ -70,7 +71,7 @@ export class ReminderStore {
   }
 
   stop() {
-    this.disposers?.forEach(dispose => dispose())
+    for (const dispose of this.#disposers) dispose()
     return this.#schedulingMutex.waitForUnlock()
   }
 

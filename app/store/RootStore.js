@@ -97,12 +97,12 @@ export class RootStore {
     })
   }
 
+  setStatus(status) {
+    this.status = status
+  }
+
   async #stopMembers() {
     for (const member of this.#lifecycleMembers.reverse()) await member.stop()
     await this.database.close()
-  }
-
-  setStatus(status) {
-    this.status = status
   }
 }

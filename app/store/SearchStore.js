@@ -22,6 +22,7 @@ export class SearchStore {
   criteria = null
   list = new PagedDishList()
   #queryText = ''
+  #unsubscribe = null
   #submitAfterDelay = debounce(() => this.submitQuery(), DEBOUNCE_DELAY_MS)
 
   constructor({ database, tagRepository, tagStore, toastStore }) {
@@ -65,11 +66,11 @@ export class SearchStore {
   }
 
   start() {
-    this.unsubscribe = this.database.subscribe(change => this.#applyChange(change))
+    this.#unsubscribe = this.database.subscribe(change => this.#applyChange(change))
   }
 
   stop() {
-    this.unsubscribe?.()
+    this.#unsubscribe?.()
     this.#submitAfterDelay.cancel()
   }
 

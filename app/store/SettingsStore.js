@@ -9,6 +9,7 @@ export class SettingsStore {
   /** One of `LANGUAGES`, or `system`. */
   languageSetting = 'system'
   systemLocales = []
+  #unsubscribe = null
 
   constructor({ settingsStorage, localization, appLifecycle }) {
     this.settingsStorage = settingsStorage
@@ -49,11 +50,11 @@ export class SettingsStore {
 
   start() {
     // Android changes the system language without restarting the app.
-    this.unsubscribe = this.appLifecycle.subscribe(() => this.readSystemLocales())
+    this.#unsubscribe = this.appLifecycle.subscribe(() => this.readSystemLocales())
   }
 
   stop() {
-    this.unsubscribe?.()
+    this.#unsubscribe?.()
   }
 
   readSystemLocales() {

@@ -26,6 +26,7 @@ export class RecordPuller {
       : await this.syncRepository.getPullCursor()
     const revisionCounter = await this.recordStore.getRevisionCounter(this.accountId)
 
+    // The latest revisions need no pull if this device wrote them.
     let upToRevision = revisionCounter
     while (this.#ownRevisions.has(upToRevision)) upToRevision -= 1
     this.#ownRevisions.clear()

@@ -25,7 +25,7 @@ export class RecordPusher {
       }
     } catch (error) {
       if (error.code === 'unreachable' && (await this.connectivity.isConnected())) {
-        await this.syncRepository.postponeDueItems({ shouldRestartCount: completedCount > 0 })
+        await this.syncRepository.postponeDueOperations({ shouldRestartCount: completedCount > 0 })
       }
       throw error
     }
@@ -38,7 +38,7 @@ export class RecordPusher {
       if (reply.revision !== null) this.onRevision(reply.revision)
     } catch (error) {
       if (error.code !== 'refused') throw error
-      if (items.length === 1) await this.syncRepository.postponeItem(items[0])
+      if (items.length === 1) await this.syncRepository.postponeOperation(items[0])
       else for (const item of items) await this.#pushBatch([item])
     }
   }

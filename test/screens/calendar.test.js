@@ -153,7 +153,7 @@ describe('the calendar', () => {
     const device = await openCalendar()
     await screen.findByLabelText('3 dishes')
     await pressControl('Journal', 'tab')
-    const querySpies = ['getMonth', 'hasDishes'].map(name => jest.spyOn(device.calendarStore.repository, name))
+    const querySpies = ['getMonth', 'hasDishes'].map(name => jest.spyOn(device.calendarStore.calendarRepository, name))
 
     await act(() => addDish(device))
 
@@ -164,7 +164,7 @@ describe('the calendar', () => {
 
   test('offers a retry when a month fails to load', async () => {
     const device = await renderApp({ seed: seedDishes })
-    jest.spyOn(device.calendarStore.repository, 'getMonth').mockRejectedValueOnce(new Error('disk I/O error'))
+    jest.spyOn(device.calendarStore.calendarRepository, 'getMonth').mockRejectedValueOnce(new Error('disk I/O error'))
     await pressControl('Look back', 'tab')
 
     await pressControl('Try again')

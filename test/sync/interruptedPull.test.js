@@ -29,7 +29,7 @@ test.each(['dishTags', 'dishLinks', 'media'])('an edit made before the %s arrive
   expect([rating, tags.length, links.length, media.length]).toEqual([5, 1, 1, 1])
 })
 
-test('an edit keeps a tag that the end of the pull revives', async () => {
+test('an edit keeps a tag that the end of the pull undeletes', async () => {
   const { tags } = await addDish(deviceB, { tagNames: ['Spicy'] })
   await syncDevices(deviceB, deviceA)
   await deviceB.tagRepository.deleteTag(tags[0].id)

@@ -165,7 +165,7 @@ describe('a dish that device A deleted', () => {
       expect(await deviceB.services.fileStorage.listFileNames(MEDIA_DIRECTORY)).toEqual([])
     })
 
-    test('keeps that photo while the device cannot know whether the dish was revived', async () => {
+    test('keeps that photo while the device cannot know whether the dish was undeleted', async () => {
       await deviceB.services.connectivity.setOnline(false)
 
       await deviceB.services.clock.advanceTime(60 * DAY_MS)

@@ -4,7 +4,7 @@ import { View } from 'react-native'
 import { useStores, useTranslator } from '../../context/AppContext'
 import { addCalendarDays, toCalendarDate } from '../../domain/calendarDate'
 import { createStylesHook } from '../../hooks/useTheme'
-import { getErrorMessageKey } from '../../store/account/errorMessages'
+import { getAccountErrorMessageKey } from '../../store/account/errorMessages'
 import { RADIUS, SPACING } from '../../style/tokens'
 import { ProgressBar } from '../core/ProgressBar'
 import { AccountCard, CardText } from './AccountCard'
@@ -21,7 +21,7 @@ function formatLastSync(lastSyncAt, today, { t, formatTimestamp }) {
 /** Returns the key of the message that says why sync is not finishing, or `null` if nothing prevents it. */
 function getCauseMessageKey({ status, isOffline, lastError }) {
   if (isOffline) return 'sync.offlineCause'
-  if (lastError) return getErrorMessageKey(lastError)
+  if (lastError) return getAccountErrorMessageKey(lastError)
   return status === 'error' ? 'sync.failedRecordsCause' : null
 }
 

@@ -1,7 +1,7 @@
 import { action, makeObservable, observable } from 'mobx'
 
 import { isValidEmail, isValidSignInCode, normalizeEmail, normalizeSignInCode } from '../../domain/signIn'
-import { getErrorMessageKey } from './errorMessages'
+import { getAccountErrorMessageKey } from './errorMessages'
 
 export const RESEND_COOLDOWN_MS = 30_000
 
@@ -87,7 +87,7 @@ export class SignInForm {
       await sendRequest()
       return true
     } catch (error) {
-      this.setState({ errorMessageKey: getErrorMessageKey(error) })
+      this.setState({ errorMessageKey: getAccountErrorMessageKey(error) })
       return false
     } finally {
       this.setState({ activeRequest: null })

@@ -1,6 +1,6 @@
 import { action, makeObservable, observable } from 'mobx'
 
-import { getErrorMessageKey } from './errorMessages'
+import { getAccountErrorMessageKey } from './errorMessages'
 
 /** Runs a confirmed sign-out or account deletion, and holds what the user is shown until it ends. */
 export class SignOutFlow {
@@ -64,7 +64,8 @@ export class SignOutFlow {
       else reportState(result)
     } catch (error) {
       // After a forced sign-out there is nothing to retry.
-      if (this.accountStore.isSignedIn) reportState({ status: 'failed', errorMessageKey: getErrorMessageKey(error) })
+      if (this.accountStore.isSignedIn)
+        reportState({ status: 'failed', errorMessageKey: getAccountErrorMessageKey(error) })
       else this.toastStore.showToast(`account.${this.operation}.failed`)
     }
   }

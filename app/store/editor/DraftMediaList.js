@@ -44,14 +44,14 @@ export class DraftMediaList {
     })
   }
 
-  get remainingCount() {
+  get remainingCapacity() {
     return Math.max(0, MAX_MEDIA_COUNT - this.items.length)
   }
 
   /** Returns whether another item can be added, and shows the limit if not. */
   checkCapacity() {
-    if (this.remainingCount === 0) this.#addError('tooManyMedia')
-    return this.remainingCount > 0
+    if (this.remainingCapacity === 0) this.#addError('tooManyMedia')
+    return this.remainingCapacity > 0
   }
 
   /**
@@ -66,9 +66,9 @@ export class DraftMediaList {
     await storeDraft()
     const assets = await this.#openPicker(source)
 
-    const { remainingCount } = this
-    const newItems = assets.slice(0, remainingCount).map(asset => createPendingMediaItem(this.generateId(), asset))
-    const excessAssets = assets.slice(remainingCount)
+    const { remainingCapacity } = this
+    const newItems = assets.slice(0, remainingCapacity).map(asset => createPendingMediaItem(this.generateId(), asset))
+    const excessAssets = assets.slice(remainingCapacity)
     if (excessAssets.length > 0) this.#addError('tooManyMedia')
     runInAction(() => {
       this.items = [...this.items, ...newItems]
@@ -118,7 +118,7 @@ export class DraftMediaList {
   async #openPicker(source) {
     try {
       const { status, assets } = await (source === 'library'
-        ? this.mediaPicker.pickFromLibrary({ selectionLimit: this.remainingCount })
+        ? this.mediaPicker.pickFromLibrary({ selectionLimit: this.remainingCapacity })
         : this.mediaPicker.captureWithCamera(source))
       runInAction(() => (this.isPermissionDenied = status === 'permissionDenied'))
       return assets

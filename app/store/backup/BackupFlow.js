@@ -1,8 +1,8 @@
 import { action, makeObservable, observable } from 'mobx'
 
-import { BackupFormatError, InsufficientSpaceError } from '../backup/errors'
-import { isStorageFullError } from '../domain/storageError'
-import { waitUnlessAborted } from './waitUnlessAborted'
+import { BackupFormatError, InsufficientSpaceError } from '../../backup/errors'
+import { isStorageFullError } from '../../domain/storageError'
+import { waitUnlessAborted } from '../waitUnlessAborted'
 
 export function getFailureCause(error) {
   return isStorageFullError(error) ? 'storageFull' : 'unknown'

@@ -1,7 +1,7 @@
 import { makeObservable, observable, runInAction } from 'mobx'
 
-import { BackupReader } from '../backup/BackupReader'
-import { BackupRestorer } from '../backup/BackupRestorer'
+import { BackupReader } from '../../backup/BackupReader'
+import { BackupRestorer } from '../../backup/BackupRestorer'
 import { BackupFlow } from './BackupFlow'
 
 const PICKED_URI_KEY = 'pickedBackupUri'
@@ -86,9 +86,17 @@ export class RestoreFlow extends BackupFlow {
   /** The picked copy can take gigabytes, so it is deleted as soon as the step offers nothing that reads it. */
   async #runFileTask(task) {
     await this.runTask(task)
+    if (!this.#isFileNeeded) await this.#releaseFile()
+  }
+
+  get #isFileNeeded() {
     const { step } = this
-    const isFinished = step === null || step.name === 'refused' || step.summary?.deletedCount === 0
-    if (isFinished || (step.name === 'failed' && !this.#backup)) await this.#releaseFile()
+    if (step === null || step.name === 'refused') return false
+    // `retryRestore` reuses a backup that has been read.
+    if (step.name === 'failed') return this.#backup !== null
+    // The result offers an `undelete` of the skipped dishes.
+    if (step.name === 'restored') return step.summary.deletedCount > 0
+    return true
   }
 
   async #releaseFile() {

@@ -1,4 +1,4 @@
-import { BackupWriter } from '../backup/BackupWriter'
+import { BackupWriter } from '../../backup/BackupWriter'
 import { BackupFlow, getFailureCause } from './BackupFlow'
 
 /**
