@@ -1,7 +1,6 @@
 import { autorun, when } from 'mobx'
 
 import { DAY_MS } from '../../functions/durations'
-import { FakeBackend } from '../fakes/FakeBackend'
 import { ALL_REQUESTS } from '../fakes/FakeNetwork'
 import {
   addSampleJournal,
@@ -12,20 +11,24 @@ import {
 } from '../support/backupHelpers'
 import { addDish, editDish, listDishNames } from '../support/builders'
 import { registerCleanup } from '../support/cleanup'
-import { createSignedInDevice, createSignedOutDevice, signInDevice, syncDevices } from '../support/syncHelpers'
+import {
+  createSignedInDevice,
+  createSignedOutDevice,
+  createSyncedPair,
+  signInDevice,
+  syncDevices,
+} from '../support/syncHelpers'
 
 const SAMPLE_NAMES = ['Curry', '鶏の照り焼き', 'Toast']
 const OTHER_EMAIL = 'other@example.com'
 
-let backend, firstDevice, secondDevice, curry, backupFile
+let backend, deviceA, deviceB, curry, backupFile
 
 beforeEach(async () => {
-  backend = new FakeBackend()
-  firstDevice = await createSignedInDevice(backend)
-  secondDevice = await createSignedInDevice(backend)
-  ;[curry] = await addSampleJournal(firstDevice)
-  await syncDevices(firstDevice, secondDevice)
-  backupFile = await createBackupFile(firstDevice)
+  ;({ backend, deviceA, deviceB } = await createSyncedPair())
+  ;[curry] = await addSampleJournal(deviceA)
+  await syncDevices(deviceA, deviceB)
+  backupFile = await createBackupFile(deviceA)
 })
 
 async function expectEqualJournals(restoredDevice, otherDevice) {
@@ -36,12 +39,12 @@ async function expectEqualJournals(restoredDevice, otherDevice) {
 
 describe('a backup while signed in', () => {
   beforeEach(async () => {
-    await addDish(secondDevice, { name: 'Soup' })
-    await syncDevices(secondDevice)
+    await addDish(deviceB, { name: 'Soup' })
+    await syncDevices(deviceB)
   })
 
   test('contains the records that this device had not pulled', async () => {
-    const flow = firstDevice.backupStore.createFlow
+    const flow = deviceA.backupStore.createFlow
 
     await flow.createBackup()
 
@@ -49,8 +52,8 @@ describe('a backup while signed in', () => {
   })
 
   test('is created with a warning when the sync fails', async () => {
-    const flow = firstDevice.backupStore.createFlow
-    firstDevice.services.cloud.network.failRequests(ALL_REQUESTS, 'unreachable')
+    const flow = deviceA.backupStore.createFlow
+    deviceA.services.cloud.network.failRequests(ALL_REQUESTS, 'unreachable')
 
     await flow.createBackup()
 
@@ -60,13 +63,13 @@ describe('a backup while signed in', () => {
 
 describe('a backup while media are only in the cloud', () => {
   test('contains those files', async () => {
-    const entries = await unzipEntries(await createBackupFile(secondDevice))
+    const entries = await unzipEntries(await createBackupFile(deviceB))
 
     expect(String(entries[`media/${curry.media[0].id}.jpg`])).toBe(`content of ${curry.media[0].id}`)
   })
 
   test('shows the progress of the downloads', async () => {
-    const flow = secondDevice.backupStore.createFlow
+    const flow = deviceB.backupStore.createFlow
     const fractions = []
     registerCleanup(autorun(() => flow.step?.phase === 'downloading' && fractions.push(flow.step.fraction)))
 
@@ -79,8 +82,8 @@ describe('a backup while media are only in the cloud', () => {
     let flow
 
     beforeEach(async () => {
-      flow = secondDevice.backupStore.createFlow
-      secondDevice.services.cloud.network.failRequests('download', 'unreachable')
+      flow = deviceB.backupStore.createFlow
+      deviceB.services.cloud.network.failRequests('download', 'unreachable')
       await flow.createBackup()
     })
 
@@ -89,7 +92,7 @@ describe('a backup while media are only in the cloud', () => {
     })
 
     test('can be retried', async () => {
-      secondDevice.services.cloud.network.clearFaults()
+      deviceB.services.cloud.network.clearFaults()
 
       await flow.createBackup()
 
@@ -106,49 +109,49 @@ describe('a backup while media are only in the cloud', () => {
 
 describe('a replace while signed in', () => {
   test('undoes on every device the changes that this one had not pulled', async () => {
-    await addDish(secondDevice, { name: 'Soup', tagNames: ['Winter'] })
-    await editDish(secondDevice, curry.id, { name: 'Plain curry', media: [] })
-    await secondDevice.tagRepository.renameTag(curry.tags[1].id, 'Weeknight')
-    await syncDevices(secondDevice)
+    await addDish(deviceB, { name: 'Soup', tagNames: ['Winter'] })
+    await editDish(deviceB, curry.id, { name: 'Plain curry', media: [] })
+    await deviceB.tagRepository.renameTag(curry.tags[1].id, 'Weeknight')
+    await syncDevices(deviceB)
 
-    await restoreBackupFile(firstDevice, backupFile, 'replace')
+    await restoreBackupFile(deviceA, backupFile, 'replace')
 
-    await expectEqualJournals(firstDevice, secondDevice)
-    expect(await listDishNames(secondDevice)).toEqual(SAMPLE_NAMES)
-    expect(await secondDevice.dishRepository.getDish(curry.id)).toMatchObject({ tags: curry.tags, media: [{}, {}] })
+    await expectEqualJournals(deviceA, deviceB)
+    expect(await listDishNames(deviceB)).toEqual(SAMPLE_NAMES)
+    expect(await deviceB.dishRepository.getDish(curry.id)).toMatchObject({ tags: curry.tags, media: [{}, {}] })
   })
 
   test('uploads media again that the server has purged', async () => {
-    await firstDevice.dishRepository.deleteDish(curry.id)
-    await syncDevices(firstDevice, secondDevice)
+    await deviceA.dishRepository.deleteDish(curry.id)
+    await syncDevices(deviceA, deviceB)
     await backend.clock.advanceTime(31 * DAY_MS)
     await backend.purgeDeletedRecords()
-    expect(backend.listMediaKeys(firstDevice.accountStore.accountId)).toHaveLength(2)
+    expect(backend.listMediaKeys(deviceA.accountStore.accountId)).toHaveLength(2)
 
-    await restoreBackupFile(firstDevice, backupFile, 'replace')
+    await restoreBackupFile(deviceA, backupFile, 'replace')
 
-    await expectEqualJournals(firstDevice, secondDevice)
-    expect(backend.listMediaKeys(firstDevice.accountStore.accountId)).toHaveLength(6)
+    await expectEqualJournals(deviceA, deviceB)
+    expect(backend.listMediaKeys(deviceA.accountStore.accountId)).toHaveLength(6)
   })
 
   test('changes nothing when it cannot sync first', async () => {
-    await addDish(firstDevice, { name: 'Soup' })
-    firstDevice.services.cloud.network.failRequests(ALL_REQUESTS, 'unreachable')
+    await addDish(deviceA, { name: 'Soup' })
+    deviceA.services.cloud.network.failRequests(ALL_REQUESTS, 'unreachable')
 
-    const step = await restoreBackupFile(firstDevice, backupFile, 'replace')
+    const step = await restoreBackupFile(deviceA, backupFile, 'replace')
 
     expect(step).toEqual({ name: 'failed', cause: 'syncFailed' })
-    expect(await listDishNames(firstDevice)).toContain('Soup')
+    expect(await listDishNames(deviceA)).toContain('Soup')
   })
 
   test('can be cancelled while it waits for the sync', async () => {
-    const flow = firstDevice.backupStore.restoreFlow
-    await addDish(firstDevice, { name: 'Soup' })
+    const flow = deviceA.backupStore.restoreFlow
+    await addDish(deviceA, { name: 'Soup' })
     when(() => flow.step?.phase === 'syncing').then(flow.cancelTask)
 
-    expect(await restoreBackupFile(firstDevice, backupFile, 'replace')).toBeNull()
+    expect(await restoreBackupFile(deviceA, backupFile, 'replace')).toBeNull()
 
-    expect(await listDishNames(firstDevice)).toContain('Soup')
+    expect(await listDishNames(deviceA)).toContain('Soup')
   })
 })
 
@@ -167,9 +170,9 @@ describe.each(['merge', 'replace'])('a %s while signed in', mode => {
     const device = await createSignedOutDevice(backend)
     await restoreBackupFile(device, backupFile, 'merge')
     await signInDevice(device, backend, { email: OTHER_EMAIL, shouldMerge: false })
-    await editDish(firstDevice, curry.id, { name: 'Green curry', tagNames: ['Thai'] })
+    await editDish(deviceA, curry.id, { name: 'Green curry', tagNames: ['Thai'] })
 
-    await restoreBackupFile(device, await createBackupFile(firstDevice), mode)
+    await restoreBackupFile(device, await createBackupFile(deviceA), mode)
     await syncDevices(device)
 
     const { accountId } = device.accountStore
@@ -182,38 +185,38 @@ describe.each(['merge', 'replace'])('a %s while signed in', mode => {
 })
 
 test('a deleted dish that a merge restores on request returns on every device', async () => {
-  await secondDevice.dishRepository.deleteDish(curry.id)
-  await syncDevices(secondDevice, firstDevice)
+  await deviceB.dishRepository.deleteDish(curry.id)
+  await syncDevices(deviceB, deviceA)
 
-  await restoreBackupFile(firstDevice, backupFile, 'undelete')
+  await restoreBackupFile(deviceA, backupFile, 'undelete')
 
-  await expectEqualJournals(firstDevice, secondDevice)
-  expect(await listDishNames(secondDevice)).toEqual(SAMPLE_NAMES)
+  await expectEqualJournals(deviceA, deviceB)
+  expect(await listDishNames(deviceB)).toEqual(SAMPLE_NAMES)
 })
 
 describe('a replace of the copy that a sign-out kept', () => {
   async function replaceWhileSignedOut() {
-    await firstDevice.accountStore.signOut({ shouldKeepCopy: true })
-    await restoreBackupFile(firstDevice, backupFile, 'replace')
-    await signInDevice(firstDevice, backend)
+    await deviceA.accountStore.signOut({ shouldKeepCopy: true })
+    await restoreBackupFile(deviceA, backupFile, 'replace')
+    await signInDevice(deviceA, backend)
   }
 
   test('removes and overwrites nothing in the account at the next sign-in', async () => {
-    await addDish(firstDevice, { name: 'Soup', cookedOn: '2026-01-01', tagNames: ['Winter'] })
-    await editDish(firstDevice, curry.id, { name: 'Green curry', linkUrls: ['https://example.com'] })
+    await addDish(deviceA, { name: 'Soup', cookedOn: '2026-01-01', tagNames: ['Winter'] })
+    await editDish(deviceA, curry.id, { name: 'Green curry', linkUrls: ['https://example.com'] })
 
     await replaceWhileSignedOut()
 
-    await expectEqualJournals(firstDevice, secondDevice)
-    expect(await listDishNames(firstDevice)).toEqual(['Green curry', '鶏の照り焼き', 'Toast', 'Soup'])
+    await expectEqualJournals(deviceA, deviceB)
+    expect(await listDishNames(deviceA)).toEqual(['Green curry', '鶏の照り焼き', 'Toast', 'Soup'])
   })
 
   test('keeps a restored dish that the account had deleted', async () => {
-    await firstDevice.dishRepository.deleteDish(curry.id)
+    await deviceA.dishRepository.deleteDish(curry.id)
 
     await replaceWhileSignedOut()
 
-    await expectEqualJournals(firstDevice, secondDevice)
-    expect(await listDishNames(firstDevice)).toEqual(SAMPLE_NAMES)
+    await expectEqualJournals(deviceA, deviceB)
+    expect(await listDishNames(deviceA)).toEqual(SAMPLE_NAMES)
   })
 })

@@ -77,20 +77,28 @@ test('counts a missing media file and backs up the rest', async () => {
   expect(flow.step).toMatchObject({ name: 'ready', dishCount: 3, missingFileCount: 1 })
 })
 
-test('counts a file that is deleted during the backup, and the rest restores', async () => {
-  const openReader = fileStorage.openReader.bind(fileStorage)
-  jest.spyOn(fileStorage, 'openReader').mockImplementationOnce(async uri => {
-    await device.dishRepository.deleteDish(curry.id)
-    return openReader(uri)
+describe('a file that is deleted during the backup', () => {
+  beforeEach(async () => {
+    const openReader = fileStorage.openReader.bind(fileStorage)
+    jest.spyOn(fileStorage, 'openReader').mockImplementationOnce(async uri => {
+      await device.dishRepository.deleteDish(curry.id)
+      return openReader(uri)
+    })
+    await flow.createBackup()
+    await flow.saveArchive()
   })
 
-  await flow.createBackup()
-  await flow.saveArchive()
+  test('is counted as missing', () => {
+    expect(flow.step).toMatchObject({ name: 'ready', missingFileCount: 2 })
+  })
 
-  expect(flow.step).toMatchObject({ name: 'ready', missingFileCount: 2 })
-  const [{ content }] = device.services.documentGateway.savedFiles
-  const { summary } = await restoreBackupFile(await createTestDevice(), content, 'replace')
-  expect(summary).toMatchObject({ addedCount: 3, missingFileCount: 2 })
+  test('does not prevent a restore of the rest', async () => {
+    const [{ content }] = device.services.documentGateway.savedFiles
+
+    const { summary } = await restoreBackupFile(await createTestDevice(), content, 'replace')
+
+    expect(summary).toMatchObject({ addedCount: 3, missingFileCount: 2 })
+  })
 })
 
 test('fails when a file exists and cannot be opened', async () => {

@@ -41,8 +41,9 @@ async function createDeviceWithJournal({ dishes, reminders }) {
     const dish = await addDish(device, { ...fields, id: `dish-${index}`, media })
     if (isDeleted) await device.dishRepository.deleteDish(dish.id)
   }
-  for (const [index, reminder] of reminders.entries())
+  for (const [index, reminder] of reminders.entries()) {
     await addReminder(device, { ...reminder, id: `reminder-${index}`, time: `0${index}:30` })
+  }
   return device
 }
 

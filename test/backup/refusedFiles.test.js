@@ -53,8 +53,9 @@ function setDeclaredSize(content, entryName, size) {
 
 async function zipWithOptions(options) {
   const zipWriter = new ZipWriter(new Uint8ArrayWriter(), options)
-  for (const [name, content] of Object.entries(entries))
+  for (const [name, content] of Object.entries(entries)) {
     await zipWriter.add(name, new Uint8ArrayReader(new Uint8Array(content)))
+  }
   return Buffer.from(await zipWriter.close())
 }
 

@@ -13,7 +13,7 @@ test.each([
   ['the start of an empty line', [HALF_BLOCK, `\n${HALF_BLOCK}`], '\n'],
   ['the end of a sentence', [`${HALF_BLOCK}。`, HALF_BLOCK], ''],
   ['a code point boundary', ['🍛'.repeat(MAX_BLOCK_LENGTH), '🍛'], ''],
-])('splits long text at %s', (_description, expectedBlocks, separator) => {
+])('splits long text at %s', (_, expectedBlocks, separator) => {
   expect(splitIntoTextBlocks(expectedBlocks.join(separator))).toEqual(expectedBlocks)
 })
 

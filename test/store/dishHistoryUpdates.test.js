@@ -1,11 +1,10 @@
 import { autorun } from 'mobx'
 
 import { DishHistoryRepository } from '../../app/database/DishHistoryRepository'
-import { FakeBackend } from '../fakes/FakeBackend'
 import { createBackupFile, restoreBackupFile } from '../support/backupHelpers'
 import { addDish, editDish } from '../support/builders'
 import { registerCleanup } from '../support/cleanup'
-import { createSignedInDevice, syncDevices } from '../support/syncHelpers'
+import { createSyncedPair, syncDevices } from '../support/syncHelpers'
 import { createTestDevice } from '../support/testDevice'
 
 const ENTRIES = [
@@ -83,8 +82,7 @@ describe.each(CHANGES)('history, counts and suggestions follow %s', (_, applyCha
   })
 
   test('pulled from another phone', async () => {
-    const backend = new FakeBackend()
-    const [device, otherDevice] = [await createSignedInDevice(backend), await createSignedInDevice(backend)]
+    const { deviceA: device, deviceB: otherDevice } = await createSyncedPair()
     await addEntries(otherDevice)
     await syncDevices(otherDevice, device)
     const readState = await observeDerivedState(device)

@@ -1,14 +1,11 @@
-import { FakeBackend } from '../fakes/FakeBackend'
 import { addDish, createLinkUrls, createMediaItem, createPhotos, createTagNames, editDish } from '../support/builders'
 import { pickAssets, saveSession } from '../support/editorHelpers'
-import { createSignedInDevice, syncDevices } from '../support/syncHelpers'
+import { createSyncedPair, syncDevices } from '../support/syncHelpers'
 import { createTestDevice } from '../support/testDevice'
 
 describe('a pull during an edit', () => {
   async function typeNotesInSyncedDish() {
-    const backend = new FakeBackend()
-    const device = await createSignedInDevice(backend)
-    const otherDevice = await createSignedInDevice(backend)
+    const { deviceA: device, deviceB: otherDevice } = await createSyncedPair()
     const dish = await addDish(device, { tagNames: ['Spicy'], media: [await createMediaItem(device)] })
     await syncDevices(device, otherDevice)
     const session = await device.editorStore.openSession({ dishId: dish.id })
@@ -83,7 +80,10 @@ describe('a dish that a merge took over its limits', () => {
 
     const { rating, tags, links, media } = await saveSession(device, session)
 
-    expect([rating, tags.length, links.length, media.length]).toEqual([4, 16, 11, 21])
+    expect(rating).toBe(4)
+    expect(tags).toHaveLength(16)
+    expect(links).toHaveLength(11)
+    expect(media).toHaveLength(21)
   })
 
   test('accepts no further child', async () => {
@@ -95,10 +95,7 @@ describe('a dish that a merge took over its limits', () => {
     form.addLink()
     await pickAssets(device, session, [{}])
 
-    expect([form.tagError, form.linkError, ...mediaList.errors]).toEqual([
-      'tooManyTags',
-      'tooManyLinks',
-      'tooManyMedia',
-    ])
+    expect(form).toMatchObject({ tagError: 'tooManyTags', linkError: 'tooManyLinks' })
+    expect(mediaList.errors).toEqual(['tooManyMedia'])
   })
 })

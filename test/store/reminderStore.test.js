@@ -122,16 +122,25 @@ describe('scheduling', () => {
     expect(device.reminderStore.warning).toBe('failed')
   })
 
-  test('reports a failure, and recovers on the next return to the foreground', async () => {
-    const device = await createTestDevice()
-    jest.spyOn(device.services.notifier, 'schedule').mockRejectedValueOnce(new Error('Scheduling failed'))
-    await addReminder(device)
-    expect(device.reminderStore.warning).toBe('failed')
+  describe('that fails', () => {
+    let device
 
-    await device.services.appLifecycle.emit('foreground')
+    beforeEach(async () => {
+      device = await createTestDevice()
+      jest.spyOn(device.services.notifier, 'schedule').mockRejectedValueOnce(new Error('Scheduling failed'))
+      await addReminder(device)
+    })
 
-    expect(device.reminderStore.warning).toBeNull()
-    expect(getScheduledRequests(device)).toMatchObject(MONDAY_AND_WEDNESDAY)
+    test('is reported', () => {
+      expect(device.reminderStore.warning).toBe('failed')
+    })
+
+    test('is repeated on the next return to the foreground', async () => {
+      await device.services.appLifecycle.emit('foreground')
+
+      expect(device.reminderStore.warning).toBeNull()
+      expect(getScheduledRequests(device)).toMatchObject(MONDAY_AND_WEDNESDAY)
+    })
   })
 })
 

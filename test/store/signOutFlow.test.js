@@ -3,14 +3,13 @@ import { ALL_REQUESTS } from '../fakes/FakeNetwork'
 import { addDish, createMediaItem, listDishNames } from '../support/builders'
 import { createSyncedPair, syncDevices } from '../support/syncHelpers'
 
-let backend, device, uid, network, flow
+let backend, device, otherDevice, uid, network, flow
 
 // The device has one dish, whose photo is only in the cloud.
 beforeEach(async () => {
-  const { deviceA, ...pair } = await createSyncedPair()
-  ;({ backend, deviceB: device, uid } = pair)
-  await addDish(deviceA, { media: [await createMediaItem(deviceA)] })
-  await syncDevices(deviceA, device)
+  ;({ backend, deviceA: otherDevice, deviceB: device, uid } = await createSyncedPair())
+  await addDish(otherDevice, { media: [await createMediaItem(otherDevice)] })
+  await syncDevices(otherDevice, device)
   network = device.services.cloud.network
   flow = new SignOutFlow(device)
 })

@@ -22,11 +22,9 @@ test.each([
 ])('deleting the account with shouldKeepCopy %s signs out and leaves the dishes %j', async (shouldKeepCopy, names) => {
   await accountStore.deleteAccount({ shouldKeepCopy })
 
-  expect([backend.isAccountDeleted(uid), accountStore.isSignedIn, accountStore.signOutReason]).toEqual([
-    true,
-    false,
-    null,
-  ])
+  expect(backend.isAccountDeleted(uid)).toBe(true)
+  expect(accountStore.isSignedIn).toBe(false)
+  expect(accountStore.signOutReason).toBeNull()
   expect(await listDishNames(deviceB)).toEqual(names)
 })
 
@@ -57,7 +55,8 @@ test('after a failed deletion the journal is intact and still syncs', async () =
 
   await expect(accountStore.deleteAccount({ shouldKeepCopy: false })).rejects.toMatchObject({ code: 'unreachable' })
 
-  expect([await listDishNames(deviceB), await deviceB.syncStore.syncNow()]).toEqual([['Curry'], true])
+  expect(await listDishNames(deviceB)).toEqual(['Curry'])
+  expect(await deviceB.syncStore.syncNow()).toBe(true)
 })
 
 test('a deletion whose reply was lost ends in a sign-out that says why', async () => {
@@ -92,7 +91,7 @@ describe('an account deleted on another device', () => {
   test('signs this device out at its next sync, says why and keeps its journal', async () => {
     await deviceB.syncStore.syncNow()
 
-    expect([accountStore.isSignedIn, accountStore.signOutReason]).toEqual([false, 'accountDeleted'])
+    expect(accountStore).toMatchObject({ isSignedIn: false, signOutReason: 'accountDeleted' })
     expect(await listDishNames(deviceB)).toEqual(['Curry'])
   })
 
@@ -113,13 +112,14 @@ describe('an account deleted on another device', () => {
     })
 
     test('is not requested again before the backoff', () => {
-      expect([cloud.network.countRequests(), deviceB.syncStore.status]).toEqual([1, 'error'])
+      expect(cloud.network.countRequests()).toBe(1)
+      expect(deviceB.syncStore.status).toBe('error')
     })
 
     test('signs this device out at the retry', async () => {
       await deviceB.services.clock.advanceTime(getRetryDelayMs(1))
 
-      expect([accountStore.isSignedIn, accountStore.signOutReason]).toEqual([false, 'accountDeleted'])
+      expect(accountStore).toMatchObject({ isSignedIn: false, signOutReason: 'accountDeleted' })
     })
   })
 
@@ -130,14 +130,27 @@ describe('an account deleted on another device', () => {
   })
 })
 
-test('a revoked session signs out, and the pending changes sync at the next sign-in', async () => {
-  await addDish(deviceB)
-  cloud.network.failRequests('pushRecords', 'unauthenticated')
-  await deviceB.syncStore.syncNow()
-  expect([accountStore.isSignedIn, accountStore.signOutReason]).toEqual([false, 'sessionExpired'])
-  cloud.network.clearFaults()
+describe('a revoked session', () => {
+  beforeEach(async () => {
+    await addDish(deviceB)
+    cloud.network.failRequests('pushRecords', 'unauthenticated')
+    await deviceB.syncStore.syncNow()
+    cloud.network.clearFaults()
+  })
 
-  await signInDevice(deviceB, backend)
+  test('signs out and says why', () => {
+    expect(accountStore).toMatchObject({ isSignedIn: false, signOutReason: 'sessionExpired' })
+  })
 
-  expect([backend.listRecords(uid, 'dishes').length, accountStore.signOutReason]).toEqual([2, null])
+  test('keeps the pending changes for the next sign-in', async () => {
+    await signInDevice(deviceB, backend)
+
+    expect(backend.listRecords(uid, 'dishes')).toHaveLength(2)
+  })
+
+  test('is no longer reported after the next sign-in', async () => {
+    await signInDevice(deviceB, backend)
+
+    expect(accountStore.signOutReason).toBeNull()
+  })
 })

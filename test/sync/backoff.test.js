@@ -36,7 +36,7 @@ describe('with the backend down', () => {
   test('a sync reports an error and keeps the change', async () => {
     expect(await device.syncStore.syncNow()).toBe(false)
 
-    expect([device.syncStore.status, device.syncStore.pendingCount]).toEqual(['error', 1])
+    expect(device.syncStore).toMatchObject({ status: 'error', pendingCount: 1 })
   })
 
   test('a push is retried after 5 s, 30 s, 2 min, 10 min and then every 30 min', async () => {
@@ -66,13 +66,14 @@ describe('with the backend down', () => {
   test.each([
     ['"Sync now"', () => device.syncStore.syncNow()],
     ['reconnecting', () => device.services.connectivity.setOnline(true)],
-  ])('%s skips the backoff and clears the error', async (_name, fireTrigger) => {
+  ])('%s skips the backoff and clears the error', async (_, fireTrigger) => {
     await attemptSyncs(ERROR_ATTEMPT_COUNT)
     network.clearFaults()
 
     await fireTrigger()
 
-    expect([device.syncStore.status, await getDishSyncState()]).toEqual(['synced', 'synced'])
+    expect(device.syncStore.status).toBe('synced')
+    expect(await getDishSyncState()).toBe('synced')
   })
 
   test('setting the clock back does not extend the backoff', async () => {
@@ -95,7 +96,8 @@ test('a silent backend is an error once the request has timed out', async () => 
   await clock.advanceTime(REQUEST_TIMEOUT_MS)
   await syncAfterWrite
 
-  expect([device.syncStore.status, await listDishNames(device)]).toEqual(['error', ['Curry']])
+  expect(device.syncStore.status).toBe('error')
+  expect(await listDishNames(device)).toEqual(['Curry'])
 })
 
 test('syncs while offline count as no attempt', async () => {
@@ -103,7 +105,8 @@ test('syncs while offline count as no attempt', async () => {
 
   await attemptSyncs(ERROR_ATTEMPT_COUNT)
 
-  expect([device.syncStore.status, await getDishSyncState()]).toEqual(['pending', 'pending'])
+  expect(device.syncStore.status).toBe('pending')
+  expect(await getDishSyncState()).toBe('pending')
 })
 
 test('a connection lost during a push counts as no attempt', async () => {
@@ -115,7 +118,8 @@ test('a connection lost during a push counts as no attempt', async () => {
 
   for (let index = 0; index < ERROR_ATTEMPT_COUNT; index++) await connectivity.setOnline(true)
 
-  expect([device.syncStore.status, await getDishSyncState()]).toEqual(['pending', 'pending'])
+  expect(device.syncStore.status).toBe('pending')
+  expect(await getDishSyncState()).toBe('pending')
 })
 
 test('a push whose reply was lost is not written twice', async () => {
@@ -125,7 +129,8 @@ test('a push whose reply was lost is not written twice', async () => {
 
   await clock.advanceTime(5_000)
 
-  expect([device.syncStore.status, backend.getRecordServer(uid).revisionCounter]).toEqual(['synced', 1])
+  expect(device.syncStore.status).toBe('synced')
+  expect(backend.getRecordServer(uid).revisionCounter).toBe(1)
 })
 
 test('a failed pull is retried although the outbox is empty', async () => {
@@ -156,6 +161,7 @@ describe('a record that the server refuses', () => {
 
     device = await restartDevice(device)
 
-    expect([device.syncStore.status, await getDishSyncState()]).toEqual(['error', 'error'])
+    expect(device.syncStore.status).toBe('error')
+    expect(await getDishSyncState()).toBe('error')
   })
 })

@@ -18,7 +18,7 @@ const SEED = Number(process.env.SYNC_HISTORY_SEED ?? 20270108)
 const TIMEOUT_PER_HISTORY_MS = 5_000
 const MAX_SYNC_ROUNDS = 6
 
-async function createWorld() {
+async function createCluster() {
   const backend = new FakeBackend()
   let idCount = 0
   // The ids are repeatable, and their order is unrelated to the order of creation.
@@ -58,14 +58,14 @@ function expectEditsToSupersede(previousRecords, records) {
   expect(staleKeys).toEqual([])
 }
 
-async function runStep(world, step) {
-  const device = world.devices[step.deviceIndex]
+async function runStep(cluster, step) {
+  const device = cluster.devices[step.deviceIndex]
   if (step.type in EDIT_STEPS) {
     const previousRecords = await readDeviceRecords(device)
     await EDIT_STEPS[step.type](device, step)
     expectEditsToSupersede(previousRecords, await readDeviceRecords(device))
   } else {
-    await SYSTEM_STEPS[step.type](device, step, world)
+    await SYSTEM_STEPS[step.type](device, step, cluster)
     device.services.cloud.network.clearFaults()
   }
 }
@@ -101,49 +101,48 @@ async function syncUntilStable({ devices, server }) {
   throw new Error(`The devices still write after ${MAX_SYNC_ROUNDS} rounds of syncs`)
 }
 
-async function readJournal({ dishRepository, tagRepository, syncStore }) {
+async function readJournalView({ dishRepository, tagRepository, syncStore }) {
   const summaries = await dishRepository.listDishes({}, { limit: 100 })
   const dishes = summaries.map(({ cover, ...dish }) => ({ ...dish, coverId: cover?.id }))
   return { dishes, tags: await tagRepository.listTags(), status: syncStore.status }
 }
 
 async function expectConvergence(history) {
-  const world = await createWorld()
-  const getGreatestUpdatedAt = await trackGreatestUpdatedAt(world.devices)
+  const cluster = await createCluster()
+  const getGreatestUpdatedAt = await trackGreatestUpdatedAt(cluster.devices)
 
-  for (const step of history) await runStep(world, step)
-  await syncUntilStable(world)
+  for (const step of history) await runStep(cluster, step)
+  await syncUntilStable(cluster)
 
-  const serverRecords = await indexRecords(entity => world.server.listRecords(entity))
-  const journal = await readJournal(world.devices[0])
-  for (const device of world.devices) {
+  const serverRecords = await indexRecords(entity => cluster.server.listRecords(entity))
+  const journal = await readJournalView(cluster.devices[0])
+  for (const device of cluster.devices) {
     expect(await readDeviceRecords(device)).toEqual(serverRecords)
-    expect(await readJournal(device)).toEqual({ ...journal, status: 'synced' })
+    expect(await readJournalView(device)).toEqual({ ...journal, status: 'synced' })
   }
   const finalVersions = Object.entries(serverRecords).map(([key, record]) => [key, record.updatedAt])
   expect(Object.fromEntries(finalVersions)).toEqual(await getGreatestUpdatedAt())
   expect(new Set(journal.tags.map(tag => getTagKey(tag.name))).size).toBe(journal.tags.length)
-  expect(Object.values(serverRecords).filter(({ tagId }) => serverRecords[`tags/${tagId}`]?.mergedIntoTagId)).toEqual(
-    [],
-  )
+  const refersToMergedTag = ({ tagId }) => serverRecords[`tags/${tagId}`]?.mergedIntoTagId
+  expect(Object.values(serverRecords).filter(refersToMergedTag)).toEqual([])
 }
 
 /** The first device only syncs and restarts, so any change to its device-only dish comes from sync. */
 async function expectDeviceOnlyDishUntouched(history) {
-  const world = await createWorld()
-  await world.devices[0].accountStore.signOut({ shouldKeepCopy: false })
-  await addDish(world.devices[0], { id: 'device-only', tagNames: ['hot', 'mild', 'device-only'] })
-  await signInDevice(world.devices[0], world.backend, { shouldMerge: false })
+  const cluster = await createCluster()
+  await cluster.devices[0].accountStore.signOut({ shouldKeepCopy: false })
+  await addDish(cluster.devices[0], { id: 'device-only', tagNames: ['hot', 'mild', 'device-only'] })
+  await signInDevice(cluster.devices[0], cluster.backend, { shouldMerge: false })
 
   for (const step of history) {
     const isAllowed = step.deviceIndex !== 0 || ['interruptPull', 'restartApp', 'purgeAfter31Days'].includes(step.type)
-    await runStep(world, isAllowed ? step : { ...step, type: 'runSync' })
+    await runStep(cluster, isAllowed ? step : { ...step, type: 'runSync' })
   }
-  await syncUntilStable(world)
+  await syncUntilStable(cluster)
 
-  const { tags } = await world.devices[0].dishRepository.getDish('device-only')
+  const { tags } = await cluster.devices[0].dishRepository.getDish('device-only')
   expect(tags.map(tag => getTagKey(tag.name))).toEqual(['hot', 'mild', 'device-only'])
-  expect(JSON.stringify(ENTITIES.map(entity => world.server.listRecords(entity)))).not.toContain('device-only')
+  expect(JSON.stringify(ENTITIES.map(entity => cluster.server.listRecords(entity)))).not.toContain('device-only')
 }
 
 test.each([
@@ -151,7 +150,7 @@ test.each([
   ['a device-only dish is neither changed nor uploaded', expectDeviceOnlyDishUntouched],
 ])(
   '%s',
-  async (_title, expectProperty) => {
+  async (_, expectProperty) => {
     const property = fc.asyncProperty(historyArbitrary, expectProperty).afterEach(runCleanups)
     await fc.assert(property, { seed: SEED, numRuns: HISTORY_COUNT })
   },

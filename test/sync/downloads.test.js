@@ -59,7 +59,8 @@ test('two callers share one transfer, which continues when one of them aborts', 
 
   controller.abort()
 
-  expect([await content, network.countRequests('download')]).toEqual([`content of ${photo.id}`, 1])
+  expect(await content).toBe(`content of ${photo.id}`)
+  expect(network.countRequests('download')).toBe(1)
 })
 
 test('downloads beyond the concurrency limit wait, and send no request once aborted', async () => {
@@ -85,7 +86,8 @@ test('a dish deleted during a download leaves no file', async () => {
   await deviceB.dishRepository.deleteDish(dish.id)
   releaseReplies()
 
-  expect([await download, await deviceB.services.fileStorage.listFileNames(MEDIA_DIRECTORY)]).toEqual([null, []])
+  expect(await download).toBeNull()
+  expect(await deviceB.services.fileStorage.listFileNames(MEDIA_DIRECTORY)).toEqual([])
 })
 
 describe('downloadMissingMedia', () => {

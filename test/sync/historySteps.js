@@ -100,9 +100,9 @@ export const SYSTEM_STEPS = {
 }
 
 // With so few names, devices often create the same tag, and a rename is often a merge.
-const name = fc.constantFrom('hot', 'Hot', 'mild', 'sweet', 'sour')
+const nameArbitrary = fc.constantFrom('hot', 'Hot', 'mild', 'sweet', 'sour')
 
-const step = fc.record({
+const stepArbitrary = fc.record({
   type: fc.oneof(
     { weight: 5, arbitrary: fc.constantFrom(...Object.keys(EDIT_STEPS)) },
     { weight: 4, arbitrary: fc.constantFrom(...Object.keys(SYSTEM_STEPS)) },
@@ -110,9 +110,9 @@ const step = fc.record({
   ),
   deviceIndex: fc.nat(DEVICE_COUNT - 1),
   targetIndex: fc.nat(Object.keys(EDIT_STEPS).length - 1),
-  name,
-  tagNames: fc.array(name, { maxLength: 3 }),
+  name: nameArbitrary,
+  tagNames: fc.array(nameArbitrary, { maxLength: 3 }),
   durationMs: fc.constantFrom(-400 * DAY_MS, -60_000, -1, 1, 60_000, 400 * DAY_MS),
 })
 
-export const historyArbitrary = fc.array(step, { maxLength: 60, size: 'max' })
+export const historyArbitrary = fc.array(stepArbitrary, { maxLength: 60, size: 'max' })

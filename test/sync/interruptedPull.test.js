@@ -26,7 +26,10 @@ test.each(['dishTags', 'dishLinks', 'media'])('an edit made before the %s arrive
   await syncDevices(deviceB, deviceA)
 
   const { rating, tags, links, media } = await deviceA.dishRepository.getDish(dish.id)
-  expect([rating, tags.length, links.length, media.length]).toEqual([5, 1, 1, 1])
+  expect(rating).toBe(5)
+  expect(tags).toHaveLength(1)
+  expect(links).toHaveLength(1)
+  expect(media).toHaveLength(1)
 })
 
 test('an edit keeps a tag that the end of the pull undeletes', async () => {

@@ -64,13 +64,14 @@ describe('a dish that device A deleted', () => {
 
     await syncDevices(deviceB, deviceA)
 
-    expect([await listDishNames(deviceA), await listDishNames(deviceB)]).toEqual([[], []])
+    expect(await listDishNames(deviceA)).toEqual([])
+    expect(await listDishNames(deviceB)).toEqual([])
   })
 
   test.each([
     ['arrives', network => network.clearFaults()],
     ['is lost', network => network.dropReplies('pushRecords')],
-  ])('gets its purged file back from a later edit when the reply to the push %s', async (_name, prepareNetwork) => {
+  ])('gets its purged file back from a later edit when the reply to the push %s', async (_, prepareNetwork) => {
     const { network } = deviceB.services.cloud
     await purgeAfter31Days()
     shiftClock(deviceB, 32 * DAY_MS)
@@ -154,7 +155,7 @@ describe('a dish that device A deleted', () => {
     test.each([
       ['a sync', () => syncDevices(deviceB)],
       ['a sign-out', () => deviceB.accountStore.signOut({ shouldKeepCopy: true, shouldSkipChecks: true })],
-    ])('loses that photo and its file after 30 days and %s', async (_name, prepareDevice) => {
+    ])('loses that photo and its file after 30 days and %s', async (_, prepareDevice) => {
       await purgeAfter31Days()
       shiftClock(deviceB, 31 * DAY_MS)
       await prepareDevice()

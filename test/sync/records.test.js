@@ -158,7 +158,9 @@ test('merged edits that exceed the limits are all kept, and the dish can still b
 
   const { media, tags, links } = await editDish(deviceA, dish.id, { rating: 5 })
 
-  expect([media.length, tags.length, links.length]).toEqual([40, 30, 20])
+  expect(media).toHaveLength(40)
+  expect(tags).toHaveLength(30)
+  expect(links).toHaveLength(20)
 })
 
 describe('a save from an editor that was open during a pull', () => {

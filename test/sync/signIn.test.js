@@ -37,11 +37,9 @@ test('the merge choice survives a restart, and sync waits for it', async () => {
 
   const { accountStore, syncStore } = await restartDevice(device)
 
-  expect([accountStore.email, accountStore.isMergeChoicePending, syncStore.status]).toEqual([
-    DEFAULT_EMAIL,
-    true,
-    'off',
-  ])
+  expect(accountStore.email).toBe(DEFAULT_EMAIL)
+  expect(accountStore.isMergeChoicePending).toBe(true)
+  expect(syncStore.status).toBe('off')
 })
 
 test('a session that a kill left without an account is ended at launch', async () => {
@@ -120,7 +118,8 @@ describe("don't merge", () => {
     await device.accountStore.resolveMergeChoice({ shouldMerge: true })
     await syncDevices(device, otherDevice)
 
-    expect([await listDishNames(otherDevice), device.accountStore.deviceOnlyDishCount]).toEqual([['Local'], 0])
+    expect(await listDishNames(otherDevice)).toEqual(['Local'])
+    expect(device.accountStore.deviceOnlyDishCount).toBe(0)
   })
 
   describe('when the account has a tag of the same name', () => {
@@ -133,15 +132,18 @@ describe("don't merge", () => {
       await syncDevices(device)
     })
 
-    test('shows one tag and leaves the account unchanged', async () => {
+    test('shows one tag', async () => {
       expect(await device.tagRepository.listTags()).toMatchObject([{ id: tagId, dishCount: 2 }])
+    })
+
+    test('leaves the account unchanged', () => {
       expect(readCloudData()).toEqual(cloudData)
     })
 
     test.each([
       ['deletes', () => otherDevice.tagRepository.deleteTag(tagId)],
       ['renames', () => otherDevice.tagRepository.renameTag(tagId, 'Mild')],
-    ])('the local dish keeps the tag when another device %s it', async (_name, changeTag) => {
+    ])('the local dish keeps the tag when another device %s it', async (_, changeTag) => {
       await changeTag()
 
       await syncDevices(otherDevice, device)
@@ -179,7 +181,8 @@ describe("don't merge", () => {
       await syncDevices(device)
 
       const { name, media } = await device.dishRepository.getDish(localDish.id)
-      expect([name, media.length]).toEqual(['In the account', 1])
+      expect(name).toBe('In the account')
+      expect(media).toHaveLength(1)
     })
 
     test('deleting the dish after a merge does not pull the account again', async () => {
@@ -203,7 +206,8 @@ describe("don't merge", () => {
       await syncDevices(device)
 
       const { name, links } = await device.dishRepository.getDish(localDish.id)
-      expect([name, links.length]).toEqual(['In the account', 2])
+      expect(name).toBe('In the account')
+      expect(links).toHaveLength(2)
     })
   })
 })

@@ -51,7 +51,8 @@ describe('keeping the copy', () => {
 
     controller.abort()
 
-    expect([await result, accountStore.isSignedIn]).toEqual([{ status: 'cancelled' }, true])
+    expect(await result).toEqual({ status: 'cancelled' })
+    expect(accountStore.isSignedIn).toBe(true)
   })
 
   test('edits and deletions made while signed out sync without a question at the next sign-in', async () => {
@@ -74,7 +75,7 @@ describe('signing in to another account with a kept copy', () => {
   test('reports that the dishes came from another account', async () => {
     await submitSignInCode(deviceB, backend, OTHER_EMAIL)
 
-    expect([accountStore.isMergeChoicePending, accountStore.hasOtherAccountDishes]).toEqual([true, true])
+    expect(accountStore).toMatchObject({ isMergeChoicePending: true, hasOtherAccountDishes: true })
   })
 
   test("pulls from the first revision, whatever the previous account's cursor was", async () => {
@@ -122,7 +123,8 @@ test("a reply to the previous account's pull is discarded", async () => {
   releaseReplies()
   await sync
 
-  expect([await deviceB.tagRepository.listTags(), deviceB.syncStore.status]).toEqual([[], 'synced'])
+  expect(await deviceB.tagRepository.listTags()).toEqual([])
+  expect(deviceB.syncStore.status).toBe('synced')
 })
 
 test("an upload in flight does not continue into the next account's storage", async () => {

@@ -59,7 +59,7 @@ test.each([
   ],
 ])(
   'whichever operation fails during %s, the photo is on two devices after a restart and a sign-in',
-  async (_name, changeAccount) => {
+  async (_, changeAccount) => {
     const operationCount = await failEachOperation(async runWithFailure => {
       const backend = new FakeBackend()
       const device = await createDevice(backend)

@@ -30,7 +30,9 @@ test('an app that never signed in sends no request', async () => {
 test('a build without a backend offers no account', async () => {
   const { accountStore, syncStore } = await createTestDevice()
 
-  expect([accountStore.isAvailable, accountStore.isSignedIn, syncStore.status]).toEqual([false, false, 'off'])
+  expect(accountStore.isAvailable).toBe(false)
+  expect(accountStore.isSignedIn).toBe(false)
+  expect(syncStore.status).toBe('off')
 })
 
 describe('signed in', () => {
@@ -45,7 +47,7 @@ describe('signed in', () => {
     await services.connectivity.setOnline(false)
     const dish = await addDish(deviceA, { media: [await createMediaItem(deviceA)] })
     await services.clock.advanceTime(SYNC_AFTER_WRITE_DELAY_MS)
-    expect([syncStore.status, syncStore.pendingCount]).toEqual(['pending', 1])
+    expect(syncStore).toMatchObject({ status: 'pending', pendingCount: 1 })
     expect(await dishRepository.getDish(dish.id)).toMatchObject({ media: [{ uploadState: 'queued' }] })
 
     await services.connectivity.setOnline(true)
@@ -57,7 +59,7 @@ describe('signed in', () => {
   test.each([
     ['returning to the foreground', services => services.appLifecycle.emit('foreground')],
     ['reconnecting', services => services.connectivity.setOnline(true)],
-  ])('%s pulls', async (_name, fireTrigger) => {
+  ])('%s pulls', async (_, fireTrigger) => {
     await addDish(deviceA)
     await syncDevices(deviceA)
 
@@ -79,7 +81,7 @@ describe('signed in', () => {
   test.each([
     ['after a short delay', services => services.clock.advanceTime(SYNC_AFTER_WRITE_DELAY_MS)],
     ['when the app goes to the background', services => services.appLifecycle.emit('background')],
-  ])('a write is pushed %s', async (_name, fireTrigger) => {
+  ])('a write is pushed %s', async (_, fireTrigger) => {
     await addDish(deviceA)
 
     await fireTrigger(deviceA.services)
@@ -115,12 +117,13 @@ describe('signed in', () => {
   test.each([
     ['the server', cloud => cloud.network.timeOutRequests(ALL_REQUESTS)],
     ['auth', cloud => jest.spyOn(cloud.auth, 'subscribe').mockReturnValue(() => {})],
-  ])('a launch does not wait for %s', async (_name, silenceService) => {
+  ])('a launch does not wait for %s', async (_, silenceService) => {
     silenceService(deviceA.services.cloud)
 
     const device = await restartDevice(deviceA)
 
-    expect([device.status, device.accountStore.accountId]).toEqual(['ready', uid])
+    expect(device.status).toBe('ready')
+    expect(device.accountStore.accountId).toBe(uid)
   })
 
   test('no request is sent after signing out', async () => {

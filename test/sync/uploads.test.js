@@ -1,5 +1,5 @@
-import { ERROR_ATTEMPT_COUNT } from '../../app/domain/retry'
 import { getMediaPath } from '../../app/domain/mediaPaths'
+import { ERROR_ATTEMPT_COUNT } from '../../app/domain/retry'
 import { addDish, createMediaItem } from '../support/builders'
 import { createSyncedPair, syncDevices } from '../support/syncHelpers'
 import { restartDevice } from '../support/testDevice'
@@ -48,7 +48,8 @@ test('a dish with its tags, link and photo is one pending change', () => {
 
 test('a dish stays pending until its upload has finished', async () => {
   const finishUpload = await startDelayedUpload()
-  expect([device.syncStore.pendingCount, (await getPhoto()).uploadState]).toEqual([1, 'uploading'])
+  expect(device.syncStore.pendingCount).toBe(1)
+  expect((await getPhoto()).uploadState).toBe('uploading')
 
   await finishUpload()
 
@@ -74,12 +75,14 @@ test('a file whose record was refused is not uploaded', async () => {
 
 test.each(['unreachable', 'refused'])('an upload that failed as %s is retried after 5 s', async code => {
   network.failRequests('upload', code)
-  expect([await device.syncStore.syncNow(), (await getPhoto()).uploadState]).toEqual([false, 'failed'])
+  expect(await device.syncStore.syncNow()).toBe(false)
+  expect((await getPhoto()).uploadState).toBe('failed')
   network.clearFaults()
 
   await device.services.clock.advanceTime(5_000)
 
-  expect([device.syncStore.status, (await getPhoto()).uploadState]).toEqual(['synced', 'uploaded'])
+  expect(device.syncStore.status).toBe('synced')
+  expect((await getPhoto()).uploadState).toBe('uploaded')
 })
 
 test('five failed uploads put the dish in the error state', async () => {
