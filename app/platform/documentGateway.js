@@ -45,8 +45,8 @@ export const documentGateway = {
     // and on iOS it would duplicate the copy that the system has already made.
     const { canceled, assets } = await getDocumentAsync({ type: '*/*', copyToCacheDirectory: false })
     if (canceled) return null
-    const [{ uri, name }] = assets
-    return { uri: uri.startsWith('content://') ? await copyToCache(uri) : uri, name }
+    const [{ uri }] = assets
+    return { uri: uri.startsWith('content://') ? await copyToCache(uri) : uri }
   },
 
   shareFile: uri => shareAsync(uri),

@@ -105,7 +105,7 @@
 /**
  * Exchanges files with other apps.
  * @typedef {object} DocumentGateway
- * @property {() => Promise<{ uri: string, name: string } | null>} pickFile Resolves to `null` when cancelled. `uri`
+ * @property {() => Promise<{ uri: string } | null>} pickFile Resolves to `null` when cancelled. `uri`
  *   is a temporary copy, which takes time to make and which the caller deletes.
  * @property {(uri: string) => Promise<void>} shareFile Cannot report whether the file was saved.
  * @property {(uri: string) => Promise<boolean>} saveToDirectory Asks for a directory and copies the file into it.

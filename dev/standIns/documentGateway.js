@@ -11,7 +11,7 @@ function downloadFile(uri) {
 export const documentGateway = {
   async pickFile() {
     const { canceled, assets } = await getDocumentAsync({ base64: false })
-    return canceled ? null : { uri: assets[0].uri, name: assets[0].name }
+    return canceled ? null : { uri: assets[0].uri }
   },
 
   async shareFile(uri) {

@@ -17,7 +17,7 @@ export class FakeDocumentGateway {
 
   async pickFile() {
     if (this.fileToPick === null) return null
-    return { uri: this.fileStorage.createTemporaryFile(this.fileToPick), name: 'picked.zip' }
+    return { uri: this.fileStorage.createTemporaryFile(this.fileToPick) }
   }
 
   async shareFile(uri) {

@@ -25,7 +25,7 @@ beforeEach(deleteAllFiles)
 test("returns iOS's copy of a picked document", async () => {
   const uri = 'file:///private/mock/tmp/Inbox/a.zip'
 
-  expect(await pickDocument(uri)).toEqual({ uri, name: 'a.zip' })
+  expect(await pickDocument(uri)).toEqual({ uri })
   expect(getDocumentAsync).toHaveBeenCalledWith({ type: '*/*', copyToCacheDirectory: false })
 })
 
