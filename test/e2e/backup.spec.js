@@ -1,22 +1,26 @@
-import { chooseFiles, createJpegFile, expect, expectNoAxeViolations, test } from './fixtures'
+import { createJpegFile, expect, expectNoAxeViolations, test } from './fixtures'
+import {
+  chooseFiles,
+  getButton,
+  getInput,
+  openNewDish,
+  openSettingsRow,
+  openTab,
+  pickFromLibrary,
+  saveDish,
+} from './support/pageHelpers'
 
 const DISH_NAMES = ['Curry', '鶏の照り焼き', 'Toast']
-
-function getButton(page, name) {
-  return page.getByRole('button', { name, exact: true })
-}
 
 function getDishRow(page, name) {
   return page.getByTestId('dish-row').filter({ hasText: name })
 }
 
 async function addDishWithPhoto(page, name) {
-  await getButton(page, 'New dish').click()
-  await page.getByLabel('Dish name', { exact: true }).fill(name)
-  await page.getByLabel('Add a tag', { exact: true }).fill('Weeknight')
-  await getButton(page, 'Add a photo or video').click()
-  await chooseFiles(getButton(page, 'Choose from library'), [await createJpegFile(page, { width: 640, height: 480 })])
-  await getButton(page, 'Save').click()
+  await openNewDish(page, name)
+  await getInput(page, 'Add a tag').fill('Weeknight')
+  await pickFromLibrary(page, [await createJpegFile(page, { width: 640, height: 480 })])
+  await saveDish(page)
   await getButton(page, 'Back').click()
 }
 
@@ -27,28 +31,23 @@ async function deleteDish(page, name) {
   await expect(getDishRow(page, name)).toHaveCount(0)
 }
 
-async function openBackupScreen(page) {
-  await page.getByRole('tab', { name: 'Settings' }).click()
-  await getButton(page, /^Backup/).click()
-}
-
 async function returnToJournal(page) {
   await getButton(page, 'Back').click()
-  await page.getByRole('tab', { name: 'Journal' }).click()
+  await openTab(page, 'Journal')
 }
 
 test.beforeEach(({ page }) => page.goto('/?journal=empty'))
 
 test('acceptance: backup round trip with a downloaded file', async ({ page }) => {
   for (const name of DISH_NAMES) await addDishWithPhoto(page, name)
-  await openBackupScreen(page)
+  await openSettingsRow(page, 'Backup')
   await getButton(page, /^Create backup,/).click()
   const [download] = await Promise.all([page.waitForEvent('download'), getButton(page, 'Save to a folder').click()])
   await getButton(page, 'Done').click()
   await returnToJournal(page)
   for (const name of DISH_NAMES) await deleteDish(page, name)
 
-  await openBackupScreen(page)
+  await openSettingsRow(page, 'Backup')
   await chooseFiles(getButton(page, /^Restore,/), [await download.path()])
   await page.getByRole('radio', { name: 'Replace' }).click()
   await expectNoAxeViolations(page)
@@ -65,7 +64,7 @@ test('acceptance: backup round trip with a downloaded file', async ({ page }) =>
 
 test('acceptance: bad backup file shows the error and changes nothing', async ({ page }) => {
   await addDishWithPhoto(page, 'Curry')
-  await openBackupScreen(page)
+  await openSettingsRow(page, 'Backup')
 
   await chooseFiles(getButton(page, /^Restore,/), [await createJpegFile(page, { width: 64, height: 48 })])
 
@@ -76,7 +75,7 @@ test('acceptance: bad backup file shows the error and changes nothing', async ({
 })
 
 test('the Backup screen has no axe violation', async ({ page }) => {
-  await openBackupScreen(page)
+  await openSettingsRow(page, 'Backup')
 
   await expect(page.getByText('No backup created yet')).toBeVisible()
   await expectNoAxeViolations(page)

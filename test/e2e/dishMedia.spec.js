@@ -1,4 +1,5 @@
-import { chooseFiles, createJpegFile, createVideoFile, expect, expectNoAxeViolations, test } from './fixtures'
+import { createJpegFile, createVideoFile, expect, expectNoAxeViolations, test } from './fixtures'
+import { getButton, openNewDish, pickFromLibrary, saveDish } from './support/pageHelpers'
 
 const SCREEN_WIDTH = 390
 const CENTER = { x: 195, y: 422 }
@@ -7,12 +8,10 @@ const GESTURE_STEP_SEC = 0.016
 
 async function saveDishWithMedia(page, createFiles) {
   await page.goto('/?journal=empty')
-  await page.getByRole('button', { name: 'Add a dish' }).click()
-  await page.getByRole('textbox', { name: 'Dish name' }).fill('Curry')
+  await openNewDish(page, 'Curry')
   const files = await Promise.all(createFiles.map(createFile => createFile(page)))
-  await page.getByRole('button', { name: 'Add a photo or video' }).click()
-  await chooseFiles(page.getByRole('button', { name: 'Choose from library' }), files)
-  await page.getByRole('button', { name: 'Save' }).click()
+  await pickFromLibrary(page, files)
+  await saveDish(page)
 }
 
 /** Moves one touch point along each straight path. Coordinates are relative to the center of the screen. */
@@ -41,7 +40,7 @@ test.describe('the photo viewer', () => {
 
   test.beforeEach(async ({ page }) => {
     await saveDishWithMedia(page, [createJpegFile, createJpegFile])
-    await page.getByRole('button', { name: 'Photo 1 of 2' }).click()
+    await getButton(page, 'Photo 1 of 2').click()
     await expect.poll(() => getFirstPhotoWidth(page)).toBe(SCREEN_WIDTH)
   })
 
@@ -73,11 +72,11 @@ test.describe('the photo viewer', () => {
   })
 
   test('can be paged and closed with its buttons', async ({ page }) => {
-    await page.getByRole('button', { name: 'Next photo' }).click()
+    await getButton(page, 'Next photo').click()
     await expect.poll(() => getPhotoBox(page, 'Photo 2 of 2')).toMatchObject({ x: 0, width: SCREEN_WIDTH })
     await expectNoAxeViolations(page)
 
-    await page.getByRole('button', { name: 'Close' }).click()
+    await getButton(page, 'Close').click()
 
     await expect(page.getByRole('heading', { name: 'Curry' })).toBeVisible()
   })
@@ -87,7 +86,7 @@ test('a video plays in the carousel until another page is selected', async ({ pa
   await saveDishWithMedia(page, [createVideoFile, createJpegFile])
   const video = page.locator('video')
 
-  await page.getByRole('button', { name: 'Play video' }).click()
+  await getButton(page, /^Play video/).click()
   await expect.poll(() => video.evaluate(element => element.currentTime)).toBeGreaterThan(0)
 
   await page.mouse.wheel(SCREEN_WIDTH, 0)

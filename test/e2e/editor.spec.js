@@ -1,41 +1,19 @@
-import {
-  chooseFiles,
-  createJpegFile,
-  createPngFile,
-  createVideoFile,
-  expect,
-  expectNoAxeViolations,
-  test,
-} from './fixtures'
+import { createJpegFile, createPngFile, createVideoFile, expect, expectNoAxeViolations, test } from './fixtures'
+import { getButton, getInput, openNewDish, openTab, pickFromLibrary, saveDish } from './support/pageHelpers'
 
-function getButton(page, name) {
-  return page.getByRole('button', { name, exact: true })
-}
-
-function getInput(page, name) {
-  return page.getByRole('textbox', { name, exact: true })
-}
-
-async function openNewDish(page, name) {
+async function launchEditor(page, name) {
   await page.goto('/?journal=empty')
-  await getButton(page, 'New dish').click()
-  await getInput(page, 'Dish name').fill(name)
+  await openNewDish(page, name)
 }
 
 async function addMedia(page, files) {
-  await getButton(page, 'Add a photo or video').click()
-  await chooseFiles(getButton(page, 'Choose from library'), files)
+  await pickFromLibrary(page, files)
   await expect(page.getByTestId('thumbnail-image')).toHaveCount(files.length)
-}
-
-async function saveDish(page) {
-  await getButton(page, 'Save').click()
-  await expect(getButton(page, 'Cook again')).toBeVisible()
 }
 
 /** Saves a dish with notes, a tag and a link, and presses Cook again on it. */
 async function openRepeatedDish(page) {
-  await openNewDish(page, 'Curry')
+  await launchEditor(page, 'Curry')
   await getInput(page, 'Notes').fill('Less salt')
   await getInput(page, 'Add a tag').fill('Weeknight')
   await getInput(page, 'Add a link').fill('https://example.com/curry')
@@ -68,7 +46,7 @@ function inspectStoredPhoto(page) {
 }
 
 test('adds a dish with photos and a video, then finds, edits and deletes it', async ({ page }) => {
-  await openNewDish(page, 'Chicken curry')
+  await launchEditor(page, 'Chicken curry')
   await addMedia(page, [await createJpegFile(page), await createPngFile(page), await createVideoFile(page)])
   await page.getByRole('radio', { name: '4 stars' }).click()
   await getInput(page, 'Notes').fill('Next time: less salt.')
@@ -79,7 +57,7 @@ test('adds a dish with photos and a video, then finds, edits and deletes it', as
   await expect(getButton(page, 'Photo 1 of 3')).toBeVisible()
 
   await getButton(page, 'Back').click()
-  await page.getByRole('tab', { name: 'Search' }).click()
+  await openTab(page, 'Search')
   await page.getByLabel('Search dishes').fill('salt')
   await getButton(page, /^Chicken curry, .*#Weeknight.*4 stars/).click()
 
@@ -98,7 +76,7 @@ test('adds a dish with photos and a video, then finds, edits and deletes it', as
 })
 
 test('stores a 4032×3024 photo with orientation 6 upright at 1536×2048, without EXIF data', async ({ page }) => {
-  await openNewDish(page, 'Curry')
+  await launchEditor(page, 'Curry')
 
   await addMedia(page, [await createJpegFile(page, { width: 4032, height: 3024, exif: { orientation: 6 } })])
   await saveDish(page)
@@ -112,7 +90,7 @@ test('stores a 4032×3024 photo with orientation 6 upright at 1536×2048, withou
 })
 
 test('stores an 800×600 PNG as a JPEG of the same size', async ({ page }) => {
-  await openNewDish(page, 'Curry')
+  await launchEditor(page, 'Curry')
 
   await addMedia(page, [await createPngFile(page, { width: 800, height: 600 })])
   await saveDish(page)
@@ -133,7 +111,7 @@ test('logs a dish again with its tags, links and copied notes', async ({ page })
 })
 
 test('moves a tile by dragging it', async ({ page }) => {
-  await openNewDish(page, 'Curry')
+  await launchEditor(page, 'Curry')
   await addMedia(page, [await createJpegFile(page), await createVideoFile(page)])
   const videoTile = getButton(page, /^Video \d/)
   await videoTile.hover()
@@ -154,7 +132,7 @@ test.describe('west of UTC', () => {
 
   test('takes the date that is tapped in the calendar', async ({ page }) => {
     await page.clock.setSystemTime('2025-03-20T12:00:00-07:00')
-    await openNewDish(page, 'Curry')
+    await launchEditor(page, 'Curry')
 
     await getButton(page, 'Choose a date, Mar 20, 2025').click()
     await page.getByRole('radio', { name: 'Saturday, March 1, 2025' }).click()
@@ -164,7 +142,7 @@ test.describe('west of UTC', () => {
 })
 
 test('has no accessibility violations in the date picker', async ({ page }) => {
-  await openNewDish(page, 'Curry')
+  await launchEditor(page, 'Curry')
 
   await getButton(page, /^Choose a date/).click()
 
@@ -173,7 +151,7 @@ test('has no accessibility violations in the date picker', async ({ page }) => {
 })
 
 test('takes several tags without another click', async ({ page }) => {
-  await openNewDish(page, 'Curry')
+  await launchEditor(page, 'Curry')
   await getInput(page, 'Add a tag').click()
 
   for (const tagName of ['Spicy', 'Quick']) {
@@ -184,7 +162,7 @@ test('takes several tags without another click', async ({ page }) => {
 
 test('scrolls an error into view on Save', async ({ page }) => {
   await page.setViewportSize({ width: 320, height: 568 })
-  await openNewDish(page, 'Curry')
+  await launchEditor(page, 'Curry')
   await getInput(page, 'Add a link').fill('curry')
   await getInput(page, 'Dish name').click()
   await expect(getInput(page, 'Add a link')).not.toBeInViewport()

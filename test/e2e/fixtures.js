@@ -62,12 +62,6 @@ export const test = baseTest.extend({
   },
 })
 
-/** Clicks `locator`, and answers the file chooser that it opens with `files`. */
-export async function chooseFiles(locator, files) {
-  const [fileChooser] = await Promise.all([locator.page().waitForEvent('filechooser'), locator.click()])
-  await fileChooser.setFiles(files)
-}
-
 /** Runs axe-core's WCAG A and AA rules on what `page` currently shows. */
 export async function expectNoAxeViolations(page) {
   await page.evaluate(axe.source)

@@ -1,20 +1,21 @@
 import { expect, expectNoAxeViolations, test } from './fixtures'
+import { getButton, getInput, openTab } from './support/pageHelpers'
 
 async function openSettings(page) {
-  await page.getByRole('tab', { name: 'Settings' }).click()
+  await openTab(page, 'Settings')
   await expect(page.getByRole('heading', { name: 'Settings' })).toBeVisible()
 }
 
 /** Presses a button, and waits for the screen or sheet with `headingName`. */
 async function openView(page, buttonName, headingName) {
-  await page.getByRole('button', { name: buttonName }).first().click()
+  await getButton(page, buttonName).first().click()
   await expect(page.getByRole('heading', { name: headingName })).toBeInViewport()
 }
 
 async function expectAccessibleSheet(page, buttonName, title) {
   await openView(page, buttonName, title)
   await expectNoAxeViolations(page)
-  await page.getByRole('button', { name: 'Cancel' }).click()
+  await getButton(page, 'Cancel').click()
   await expect(page.getByRole('dialog')).toHaveCount(0)
 }
 
@@ -68,6 +69,6 @@ test('a sheet focuses its input and shows its last button', async ({ page }) => 
 
   await openView(page, /^Rename/, 'Rename tag')
 
-  await expect(page.getByRole('textbox', { name: 'Tag name' })).toBeFocused()
-  await expect(page.getByRole('button', { name: 'Cancel' })).toBeInViewport({ ratio: 1 })
+  await expect(getInput(page, 'Tag name')).toBeFocused()
+  await expect(getButton(page, 'Cancel')).toBeInViewport({ ratio: 1 })
 })

@@ -1,4 +1,5 @@
-import { chooseFiles, createJpegFile, expect, test } from './fixtures'
+import { createJpegFile, expect, test } from './fixtures'
+import { getButton, openNewDish, pickFromLibrary } from './support/pageHelpers'
 
 test('keeps the sample journal and its photos across a reload', async ({ page }) => {
   const firstRow = page.getByTestId('dish-row').first()
@@ -47,13 +48,12 @@ test('opens the journal in a second tab once the first is closed', async ({ page
 
 test('offers the date on which a picked photo was taken', async ({ page }) => {
   await page.goto('/?journal=empty')
-  await page.getByRole('button', { name: 'Add' }).first().click()
-  await page.getByRole('button', { name: 'Add a photo or video' }).click()
+  await openNewDish(page, 'Curry')
   const photo = await createJpegFile(page, { exif: { dateTimeOriginal: '2025:03:01 19:30:00' } })
 
-  await chooseFiles(page.getByRole('button', { name: 'Choose from library' }), [photo])
+  await pickFromLibrary(page, [photo])
 
-  await expect(page.getByRole('button', { name: /Mar 1, 2025/ })).toBeVisible()
+  await expect(getButton(page, /Mar 1, 2025/)).toBeVisible()
 })
 
 test('shows the app at the size of a phone in a desktop window', async ({ page }) => {
@@ -71,8 +71,8 @@ test('saves a repeat of a dish in a desktop window', async ({ page }) => {
   await page.goto('/')
   await frame.getByTestId('dish-row').first().click()
 
-  await frame.getByRole('button', { name: 'Cook again' }).click()
-  await frame.getByRole('button', { name: 'Save', exact: true }).click()
+  await getButton(frame, 'Cook again').click()
+  await getButton(frame, 'Save').click()
 
   await expect(frame.getByText('Cooked 5 times').filter({ visible: true })).toBeVisible()
 })

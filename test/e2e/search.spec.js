@@ -1,12 +1,13 @@
 import { expect, expectNoAxeViolations, test } from './fixtures'
+import { getButton, openTab } from './support/pageHelpers'
 
 test.beforeEach(async ({ page }) => {
   await page.goto('/')
-  await page.getByRole('tab', { name: 'Search' }).click()
+  await openTab(page, 'Search')
 })
 
 test('narrows an offered tag with a word from the notes', async ({ page }) => {
-  const tagChip = page.getByRole('button', { name: '#Weeknight', exact: true })
+  const tagChip = getButton(page, '#Weeknight')
   await expect(tagChip).toBeVisible()
   await expectNoAxeViolations(page)
 
@@ -24,7 +25,7 @@ test('clears a search that has no matches, and keeps the focus in the input', as
   await expect(page.getByText('No matches')).toBeVisible()
   await expectNoAxeViolations(page)
 
-  await page.getByRole('button', { name: 'Clear text' }).click()
+  await getButton(page, 'Clear text').click()
 
   await expect(page.getByRole('searchbox')).toHaveValue('')
   await expect(page.getByRole('searchbox')).toBeFocused()

@@ -1,15 +1,12 @@
-import { randomUUID } from 'node:crypto'
-
 import { readSignInCode } from '../../../dev/backend/mailbox'
-import { chooseFiles, createJpegFile, expect, expectNoAxeViolations, test } from '../fixtures'
+import { generateEmail } from '../../support/signInInput'
+import { createJpegFile, expect, expectNoAxeViolations, test } from '../fixtures'
+import { getButton, openNewDish, pickFromLibrary, saveDish } from '../support/pageHelpers'
 
 const PHOTO_WIDTH = 900
 
 // Two devices start, and so does each function on its first call.
 test.slow()
-
-const createEmail = () => `${randomUUID()}@example.com`
-const getButton = (page, name) => page.getByRole('button', { name, exact: true })
 
 async function openAccount(page) {
   await page.goto('/?journal=empty')
@@ -39,18 +36,16 @@ function waitUntilSynced(page) {
 
 async function addDishWithPhoto(page) {
   await page.goto('/?journal=empty')
-  await getButton(page, 'New dish').click()
-  await page.getByLabel('Dish name', { exact: true }).fill('Curry')
-  await getButton(page, 'Add a photo or video').click()
+  await openNewDish(page, 'Curry')
   const photo = await createJpegFile(page, { width: PHOTO_WIDTH, height: 600 })
-  await chooseFiles(getButton(page, 'Choose from library'), [photo])
-  await getButton(page, 'Save').click()
+  await pickFromLibrary(page, [photo])
+  await saveDish(page)
   await page.getByTestId('full-photo').waitFor()
 }
 
 /** Merges a dish on `firstPage` into a new account, then signs `secondPage` in to it. Both end on Account. */
 async function syncDishBetween(firstPage, secondPage) {
-  const email = createEmail()
+  const email = generateEmail()
   await addDishWithPhoto(firstPage)
   await signIn(firstPage, email)
   await getButton(firstPage, 'Continue').click()
@@ -60,7 +55,7 @@ async function syncDishBetween(firstPage, secondPage) {
 }
 
 async function expectDishWithPhoto(page) {
-  await page.getByRole('button', { name: /^Curry/ }).click()
+  await getButton(page, /^Curry/).click()
   await expect(page.getByTestId('full-photo').locator('img')).toHaveJSProperty('naturalWidth', PHOTO_WIDTH)
 }
 
@@ -73,7 +68,7 @@ test('acceptance: cross-device sync brings a dish and its photo to a second brow
 })
 
 test('the session outlasts a restart', async ({ page }) => {
-  await signIn(page, createEmail())
+  await signIn(page, generateEmail())
   await waitUntilSynced(page)
 
   await page.reload()
@@ -86,7 +81,7 @@ test('the session outlasts a restart', async ({ page }) => {
 })
 
 test('the account screens have no accessibility violations', async ({ page }) => {
-  const email = createEmail()
+  const email = generateEmail()
   await openAccount(page)
   await expectNoAxeViolations(page)
 
