@@ -11,7 +11,7 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 import { LoadFailedState, LoadingState } from './app/components/core/LoadStates'
 import { SheetHost } from './app/components/core/SheetHost'
 import { ToastHost } from './app/components/core/ToastHost'
-import { AppContextProvider, useStores, useTranslator } from './app/context/AppContext'
+import { AppContextProvider, useStores } from './app/context/AppContext'
 import { createStylesHook, useTheme } from './app/hooks/useTheme'
 import { RootNavigator } from './app/navigation/RootNavigator'
 import { RootStore } from './app/store/RootStore'
@@ -35,8 +35,7 @@ const LaunchGate = observer(function LaunchGate() {
 function InterfaceProviders({ children }) {
   const styles = useStyles()
   const theme = useTheme()
-  const { language } = useTranslator()
-  const paperTheme = useMemo(() => createPaperTheme(theme, language), [theme, language])
+  const paperTheme = useMemo(() => createPaperTheme(theme), [theme])
   return (
     <GestureHandlerRootView style={styles.root}>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
