@@ -18,7 +18,7 @@ export const SettingsScreen = observer(function SettingsScreen({ navigation }) {
   const { clearance } = useTabBarLayout()
 
   return (
-    <Screen title={t('settings.title')}>
+    <Screen title={t('common.tabs.settings')}>
       <ScrollContent paddingBottom={clearance}>
         <ListGroup title={t('settings.journalSection')}>
           <ListRow

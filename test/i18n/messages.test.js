@@ -1,5 +1,11 @@
+import fs from 'node:fs'
+import path from 'node:path'
+
 import { createTranslator } from '../../app/i18n/createTranslator'
 import { MESSAGES } from '../../app/i18n/messages'
+
+const APP_DIRECTORY = path.join(__dirname, '../../app')
+const KEY_LITERAL_PATTERN = new RegExp(`(?<=['\`])(${Object.keys(MESSAGES.en).join('|')})\\.[\\w.{}$]+`, 'g')
 
 /** Returns `[key, text]` for each message. A plural message is represented by its `other` form. */
 function listMessages(messages, prefix = '') {
@@ -14,6 +20,22 @@ function getPlaceholdersByKey(language) {
     listMessages(MESSAGES[language]).map(([key, text]) => [key, new Set(text.match(/%\{\w+\}/g))]),
   )
 }
+
+/** Returns a RegExp for each key in the source. In a template literal, an expression matches one key segment. */
+function listReferencedKeyPatterns() {
+  return fs
+    .readdirSync(APP_DIRECTORY, { recursive: true })
+    .filter(filePath => filePath.endsWith('.js'))
+    .flatMap(filePath => fs.readFileSync(path.join(APP_DIRECTORY, filePath), 'utf8').match(KEY_LITERAL_PATTERN) ?? [])
+    .map(literal => new RegExp(`^${literal.replace(/\$\{.*?\}/g, '\\w+')}$`))
+}
+
+test('every key is referenced in the source', () => {
+  const keyPatterns = listReferencedKeyPatterns()
+  const keys = listMessages(MESSAGES.en).map(([key]) => key)
+
+  expect(keys.filter(key => !keyPatterns.some(pattern => pattern.test(key)))).toEqual([])
+})
 
 test('both languages have the same keys and placeholders', () => {
   expect(getPlaceholdersByKey('ja')).toEqual(getPlaceholdersByKey('en'))

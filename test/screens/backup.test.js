@@ -76,7 +76,7 @@ test('acceptance: backup round trip while signed in reaches the other device', a
   await act(() => syncDevices(device, otherDevice))
 
   await requestReplace()
-  expect(screen.getByText(/This applies to every device/)).toBeOnTheScreen()
+  expect(screen.getByText(/This applies to every phone/)).toBeOnTheScreen()
   await pressControl('Replace journal')
   await pressControl('Done')
   await act(() => syncDevices(device, otherDevice))
@@ -209,7 +209,7 @@ test('says that a backup was created without a sync', async () => {
 test('the Journal’s notice opens Backup', async () => {
   await renderApp({ seed: addNoticeDishes })
 
-  await pressControl(/Back up now/)
+  await pressControl(/Back up$/)
 
   expect(await screen.findByText('No backup created yet')).toBeOnTheScreen()
 })
@@ -219,5 +219,5 @@ test('the Journal’s notice can be dismissed', async () => {
 
   await pressControl('Dismiss')
 
-  await waitFor(() => expect(screen.queryByText('Back up now')).toBeNull())
+  await waitFor(() => expect(screen.queryByText('Back up')).toBeNull())
 })

@@ -20,7 +20,7 @@ async function chooseTime(optionNames, stepNames = []) {
   await pressControl(/^(Time|時刻)/)
   for (const name of optionNames) await pressControl(name, 'radio')
   for (const name of stepNames) await pressControl(name)
-  await pressControl(/^(OK|決定)$/)
+  await pressControl(/^(Done|完了)$/)
 }
 
 async function toggleWeekdays(...names) {

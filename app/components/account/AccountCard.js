@@ -6,6 +6,8 @@ import { AppText } from '../core/AppText'
 import { Button } from '../core/Button'
 import { Icon } from '../core/Icon'
 
+const ZERO_WIDTH_SPACE = '\u200b'
+
 export function CardText(textProps) {
   return <AppText color='textMuted' style={useStyles().text} {...textProps} />
 }
@@ -16,8 +18,9 @@ export function AccountCard({ icon, iconColor = 'accent', title, action, childre
   return (
     <View style={styles.card}>
       <Icon name={icon} size={44} color={iconColor} style={styles.icon} />
-      <CardText role='heading' variant='heading' color='text'>
-        {title}
+      <CardText role='heading' variant='heading' color='text' aria-label={title}>
+        {/* A long email address wraps before its domain, not inside it. */}
+        {title?.replace('@', `${ZERO_WIDTH_SPACE}@`)}
       </CardText>
       {children}
       <Button {...action} style={styles.action} />

@@ -21,7 +21,7 @@ function SignOutReasonSheet({ reason }) {
   return (
     <Sheet title={t(`account.${reason}.title`)} message={t(`account.${reason}.message`)} onClose={dismissReason}>
       {reason === 'sessionExpired' && <Button title={t('account.signIn')} onPress={openSignIn} />}
-      <Button variant='secondary' title={t('common.close')} onPress={dismissReason} />
+      <Button variant='plain' title={t('common.close')} onPress={dismissReason} />
     </Sheet>
   )
 }

@@ -60,7 +60,7 @@ function ReadySheet({ step, flow }) {
       />
       <Button
         variant='plain'
-        title={t(isExported ? 'backup.done' : 'backup.discard')}
+        title={t(isExported ? 'common.done' : 'backup.discard')}
         isDisabled={Boolean(pendingAction)}
         onPress={flow.closeFlow}
       />

@@ -35,7 +35,7 @@ export function RestoreSummarySheet({ summary, onUndelete, onClose }) {
       {missingFileCount > 0 && (
         <Banner icon='image-off-outline' message={t('backup.filesMissing', { count: missingFileCount })} />
       )}
-      <Button title={t('backup.done')} onPress={onClose} />
+      <Button title={t('common.done')} onPress={onClose} />
     </Sheet>
   )
 }

@@ -7,7 +7,7 @@ import { Field } from './Field'
 import { Icon } from './Icon'
 import { Touchable } from './Touchable'
 
-export function ListRow({ icon, title, value, isDestructive, onPress }) {
+export function ListRow({ icon, title, value, isDestructive, hasChevron = !isDestructive, onPress }) {
   const styles = useStyles()
   return (
     <Touchable label={value ? `${title}, ${value}` : title} onPress={onPress} style={styles.row}>
@@ -18,7 +18,7 @@ export function ListRow({ icon, title, value, isDestructive, onPress }) {
       <AppText color='textMuted' numberOfLines={1} style={styles.value}>
         {value}
       </AppText>
-      {!isDestructive && <Icon name='chevron-right' size={20} />}
+      {hasChevron && <Icon name='chevron-right' size={20} />}
     </Touchable>
   )
 }

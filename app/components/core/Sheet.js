@@ -42,6 +42,7 @@ function OpenSheet({ title, message, initialFocusRef, onClose, children }) {
   const insets = useSafeAreaInsets()
   const keyboardHeight = useKeyboardHeight()
   const { isCovered } = useSheetRegistration()
+  const paddingBottom = Math.max(insets.bottom, keyboardHeight, SPACING.sm) + SPACING.sm
   useAndroidBackButton(onClose)
   useEffect(() => {
     Keyboard.dismiss()
@@ -73,7 +74,7 @@ function OpenSheet({ title, message, initialFocusRef, onClose, children }) {
           onClose={onClose}
         >
           <BottomSheetScrollView keyboardShouldPersistTaps='handled'>
-            <View style={[styles.content, { paddingBottom: Math.max(insets.bottom, keyboardHeight) + SPACING.sm }]}>
+            <View style={[styles.content, { paddingBottom }]}>
               <View style={styles.heading}>
                 <AppText role='heading' variant='title'>
                   {title}

@@ -17,7 +17,7 @@ function ActionSheet({ title, message, actions, onClose }) {
     <Sheet title={title} message={message} onClose={onClose}>
       <ListGroup>
         {actions.map(action => (
-          <ListRow key={action.title} {...action} onPress={() => runAction(action)} />
+          <ListRow key={action.title} {...action} hasChevron={false} onPress={() => runAction(action)} />
         ))}
       </ListGroup>
       <Button variant='plain' title={t('common.cancel')} onPress={onClose} />

@@ -128,7 +128,7 @@ export function TimePickerSheet({ time, onChange, onClose }) {
       </View>
       <HourField hour={hour} onChange={changeHour} />
       <MinuteField minute={minute} onChange={changeMinute} />
-      <Button title={t('reminders.confirmTime')} onPress={onClose} style={styles.confirmButton} />
+      <Button title={t('common.done')} onPress={onClose} style={styles.doneButton} />
     </Sheet>
   )
 }
@@ -146,5 +146,5 @@ const useStyles = createStylesHook(colors => ({
     borderRadius: RADIUS.surface,
   },
   selectedOption: { backgroundColor: colors.primary },
-  confirmButton: { marginVertical: SPACING.sm },
+  doneButton: { marginTop: SPACING.sm },
 }))

@@ -31,7 +31,7 @@ export default {
       message: 'We sent a code to %{email}. If you don’t see it, look in your spam folder.',
       label: 'Six-digit code',
       resend: 'Send a new code',
-      cooldown: 'You can send a new code in %{count} s',
+      cooldown: { one: 'You can send a new code in 1 second', other: 'You can send a new code in %{count} seconds' },
       resent: 'A new code is on its way',
       changeEmail: 'Use a different address',
     },
@@ -123,7 +123,7 @@ export default {
     unavailable: {
       title: '同期は利用できません',
       message:
-        'このバージョンでは、記録はこの端末だけに保存されます。別の端末に移すには、バックアップをお使いください。',
+        'このバージョンでは、記録はこの端末だけに保存されます。ほかの端末に移すには、バックアップをお使いください。',
       action: 'バックアップを開く',
     },
     explainer: {
@@ -136,7 +136,7 @@ export default {
     },
     email: {
       title: 'ようこそ',
-      message: '6桁の確認コードをメールでお送りします。はじめての方は、そのままアカウントが作成されます。',
+      message: '6桁の確認コードをメールでお送りします。初めての方は、そのままアカウントが作成されます。',
       label: 'メールアドレス',
       submit: '確認コードを送信',
     },
@@ -164,7 +164,7 @@ export default {
       accept: 'アカウントに追加する',
       acceptDescription: 'ほかの端末でも見られます。',
       decline: '追加しない',
-      declineDescription: 'この端末だけに残します。あとから追加することもできます。',
+      declineDescription: 'この端末だけに残します。あとから追加できます。',
     },
     deviceOnly: {
       message: { other: '%{count}品はこの端末だけにあり、同期されていません。' },
@@ -206,8 +206,8 @@ export default {
       failed: '削除できませんでした',
       done: 'アカウントを削除しました',
     },
-    download: { title: '写真と動画を保存中', message: '%{total}件中%{count}件をこの端末に保存しました' },
-    downloadsFailed: { title: { other: '%{count}件の写真・動画を\n保存できませんでした' } },
+    download: { title: '写真・動画を取得中', message: '%{total}件中%{count}件をこの端末に保存しました' },
+    downloadsFailed: { title: { other: '%{count}件の写真・動画を\n取得できませんでした' } },
     changesPending: { title: { other: '%{count}件の変更が未同期です' } },
     accountDeleted: {
       title: 'アカウントが削除されました',
@@ -216,7 +216,7 @@ export default {
     sessionExpired: {
       title: 'ログアウトされました',
       message:
-        'ログインの有効期限が切れたか、別の端末でアカウントが削除されました。この端末の記録はそのまま残っています。',
+        'ログインの有効期限が切れたか、ほかの端末でアカウントが削除されました。この端末の記録はそのまま残っています。',
     },
   },
 }

@@ -20,7 +20,7 @@ export default {
     cookAgain: 'もう一度作る',
     addNotes: '感想を書く',
     deleteTitle: 'この記録を削除しますか？',
-    deleteMessage: '%{date}の「%{name}」を、写真・動画・メモと一緒に削除します。元に戻すことはできません。',
+    deleteMessage: '%{date}の「%{name}」を、写真・動画・メモと一緒に削除します。元には戻せません。',
     confirmDelete: '記録を削除',
     deleted: '記録を削除しました',
     notFoundTitle: 'この記録は削除されました',

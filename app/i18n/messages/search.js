@@ -15,8 +15,8 @@ export default {
   ja: {
     inputLabel: '料理を検索',
     placeholder: '料理名・メモ・#タグ',
-    clearInput: '入力を消去',
-    tooLong: 'キーワードは%{count}文字以内で入力してください。',
+    clearInput: '入力をクリア',
+    tooLong: 'キーワードは%{count}文字までです。',
     mostUsedTags: 'よく使うタグ',
     introTitle: 'あの料理を探す',
     introMessage: '料理名やタグ、メモに書いた材料などから探せます。',

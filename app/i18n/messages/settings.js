@@ -1,6 +1,5 @@
 export default {
   en: {
-    title: 'Settings',
     journalSection: 'Journal',
     dataSection: 'Your data',
     language: 'Language',
@@ -8,7 +7,6 @@ export default {
     version: 'Version %{version}',
   },
   ja: {
-    title: '設定',
     journalSection: '記録',
     dataSection: 'データ',
     language: '言語',

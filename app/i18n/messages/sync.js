@@ -62,7 +62,7 @@ export default {
     progress: {
       push: '記録を送信しています…',
       pull: '%{count}件を受信しました',
-      upload: '写真と動画を送信中 %{count}/%{total}',
+      upload: '写真・動画を送信中 %{count}/%{total}',
       hint: '同期中も、いつもどおり使えます。',
     },
     syncNow: '今すぐ同期',

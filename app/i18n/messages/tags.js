@@ -23,11 +23,11 @@ export default {
     emptyTitle: 'まだタグがありません',
     emptyMessage: '料理に「平日ごはん」などのタグを付けると、ここに表示されます。',
     name: 'タグ名',
-    renameLabel: '%{name}の名前を変更',
+    renameLabel: 'タグ「%{name}」の名前を変更',
     renameTitle: 'タグ名を変更',
     mergeNotice: '「%{name}」はすでにあります。2つのタグを1つにまとめます。',
     merge: 'タグをまとめる',
-    deleteLabel: '%{name}を削除',
+    deleteLabel: 'タグ「%{name}」を削除',
     deleteTitle: '「%{name}」を削除しますか？',
     deleteMessage: {
       zero: 'このタグが付いた料理はありません。',
