@@ -42,7 +42,7 @@ export class RestoreFlow extends BackupFlow {
       return this.#getChoosingStep()
     })
 
-  /** @param {import('../backup/restorePlan').RestoreMode} mode */
+  /** @param {import('../../backup/restorePlan').RestoreMode} mode */
   restoreBackup = mode =>
     this.#runFileTask(async signal => {
       // A replace can remove from the account only the records that this device has.
