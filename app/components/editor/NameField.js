@@ -50,10 +50,9 @@ const SuggestionRow = observer(function SuggestionRow({ session }) {
         style={styles.row}
         contentContainerStyle={styles.rowContent}
       >
-        {dishes.map((dish, index) => (
+        {dishes.map(dish => (
           <SuggestionCard
-            // Most keystrokes replace several suggestions, and updating a card costs less than mounting one.
-            key={index}
+            key={dish.id}
             dish={dish}
             onPress={() => toastStore.reportFailure(session.applySuggestion(dish.id))}
           />
