@@ -9,6 +9,9 @@ import { JSON_LIST_SQL } from './Session'
 
 const ROWS_PER_STATEMENT = 500
 
+/** The entities from which the search and tag indexes are derived. */
+const INDEXED_ENTITIES = ['tags', 'dishes', 'dishTags']
+
 /** The columns that are written with a record but never synced, besides `ownerId`. */
 const DEVICE_COLUMNS = {
   dishes: { foldedName: dish => dish.name && foldDishName(dish.name) },
@@ -74,11 +77,14 @@ async function selectAffectedDishIds(session, entity, records) {
  * @param {Record<string, object[]>} recordsByEntity
  */
 export async function storeRecords(session, recordsByEntity) {
-  const dishIds = new Set()
+  const staleDishIds = new Set()
   for (const entity of ENTITIES) {
     const records = recordsByEntity[entity] ?? []
     if (records.length === 0) continue
-    for (const dishId of await selectAffectedDishIds(session, entity, records)) dishIds.add(dishId)
+    for (const dishId of await selectAffectedDishIds(session, entity, records)) {
+      session.change.dishIds.add(dishId)
+      if (INDEXED_ENTITIES.includes(entity)) staleDishIds.add(dishId)
+    }
     if (entity === 'media') {
       const deletedMedia = await selectRowsBeingDeleted(session, entity, records)
       session.change.deletedMedia = session.change.deletedMedia.concat(deletedMedia)
@@ -86,8 +92,7 @@ export async function storeRecords(session, recordsByEntity) {
     await upsertRows(session, entity, records)
     session.change.tables.add(entity)
   }
-  for (const chunk of splitIntoChunks([...dishIds], ROWS_PER_STATEMENT)) await refreshDishIndexes(session, chunk)
-  for (const dishId of dishIds) session.change.dishIds.add(dishId)
+  for (const chunk of splitIntoChunks([...staleDishIds], ROWS_PER_STATEMENT)) await refreshDishIndexes(session, chunk)
 }
 
 /** Stores changes made on this device, and adds an outbox operation for each record that belongs to an account. */
